@@ -1,0 +1,52 @@
+import { aboutSession, id, paragraph } from './fields.js';
+import { LIMITS } from './limits.js';
+import { isStaff } from './permissions.js';
+
+export const CLASS_EVENTS = {
+  // Sent by the app, with a `sessionId`, and acknowledged.
+  join: 'presence:join',
+  leave: 'presence:leave',
+  admit: 'lobby:admit',
+  admitMembers: 'lobby:admit-members',
+  deny: 'lobby:deny',
+  autoAdmit: 'lobby:auto-admit',
+  takePodium: 'podium:take',
+  raiseHand: 'hand:raise',
+  lowerHands: 'hand:lower',
+  callOn: 'hand:call-on',
+  setMedia: 'media:set',
+  moderate: 'media:moderate',
+  muteStudents: 'media:mute-students',
+  lockMics: 'media:lock-mics',
+
+  // Sent both ways.
+  chat: 'chat:message',
+
+  // Sent by the server.
+  courseChanged: 'course:changed',
+  sessionChanged: 'session:update',
+  seatChanged: 'seat:update',
+  presenceChanged: 'presence:update',
+  lobbyChanged: 'lobby:waiting',
+  roomEntered: 'room:enter',
+  chatHistory: 'chat:history',
+};
+
+/** `clientId` makes a retried message the same message. */
+export const chatSchema = aboutSession({
+  clientId: id(),
+  body: paragraph('A message', LIMITS.chatLength).required('Type a message.'),
+});
+
+export const isInClass = (session, seat) =>
+  seat?.status === 'admitted' && session?.state === 'live';
+
+/** A person's own lock, set or lifted by staff, wins over the lock on the whole class. */
+export const isMicLocked = (session, person) =>
+  !isStaff(person.role) && (person.micLock ?? session.micsLocked);
+
+export const isCameraLocked = (person) => !isStaff(person.role) && Boolean(person.cameraLocked);
+
+/** In the main room only the podium holder shares; in a breakout anyone whose camera is free. */
+export const mayShareScreen = (session, person) =>
+  person.roomId ? !isCameraLocked(person) : session.podiumUserId === person.userId;

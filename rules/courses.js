@@ -1,0 +1,47 @@
+import * as yup from 'yup';
+
+import { cleanText, emailAddress, flag, instant, line, onText, wholeNumber } from './fields.js';
+import { LIMITS } from './limits.js';
+import { meetingLinksSchema } from './meetingLinks.js';
+import { ROLES } from './permissions.js';
+
+export const JOIN_CODE_LENGTH = 6;
+
+/** Leaves out what is misread on a board: 0 O Q D, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V. */
+export const JOIN_CODE_ALPHABET = 'ACEFHJKMNPRTWXY3479';
+
+const JOIN_CODE_HINT = `A join code has ${JOIN_CODE_LENGTH} letters and digits.`;
+
+export const joinCourseSchema = yup.object({
+  joinCode: yup
+    .string()
+    .transform(
+      onText((value) =>
+        cleanText(value.normalize('NFKC'))
+          .replace(/[\s._\u2010-\u2015-]/g, '')
+          .toUpperCase(),
+      ),
+    )
+    .matches(new RegExp(`^[A-Z0-9]{${JOIN_CODE_LENGTH}}$`), JOIN_CODE_HINT)
+    .required(JOIN_CODE_HINT),
+});
+
+const TITLE_HINT = 'Enter a title.';
+const title = line('Title', LIMITS.courseTitleLength).min(1, TITLE_HINT);
+const term = line('Term', LIMITS.termLength);
+
+export const courseSchema = yup.object({
+  title: title.required(TITLE_HINT),
+  term: term.default(''),
+});
+export const courseChangeSchema = yup.object({ title, term, archived: flag(), taGrading: flag() });
+
+export const roleField = yup.string().oneOf(ROLES, 'Choose a role.').required('Choose a role.');
+export const invitationSchema = yup.object({ email: emailAddress(), role: roleField });
+
+/** Without `startsAt` the class starts now. Without `meetingLinks` its video is managed. */
+export const sessionSchema = yup.object({
+  startsAt: instant('Start').nullable().default(null),
+  durationMin: wholeNumber('Duration', 1, LIMITS.sessionMinutes).required('Enter a duration.'),
+  meetingLinks: meetingLinksSchema.nullable().default(null),
+});
