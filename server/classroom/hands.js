@@ -1,0 +1,51 @@
+import { CLASS_EVENTS } from '#rules/classroom.js';
+import { aboutSession, flag, id, idList } from '#rules/fields.js';
+import { RATES } from '#rules/limits.js';
+
+import { event } from '../core/operations.js';
+import { staffEvent } from './lobby.js';
+import { announceSeats, userIdsOf } from './seats.js';
+
+export const handEvents = [
+  event(CLASS_EVENTS.raiseHand, {
+    capability: 'participate',
+    schema: aboutSession({ raised: flag().default(true) }),
+    rate: RATES.hand,
+    async handler({ input, actor }, { db, bus, clock }) {
+      const { sessionId, userId } = actor;
+      await db.row(
+        `update seats set hand_raised_at = $3, hand_raises = hand_raises + $4::boolean::int
+         where session_id = $1 and user_id = $2 and status = 'admitted'
+           and (hand_raised_at is not null) <> $4`,
+        [sessionId, userId, input.raised ? clock.now() : null, input.raised],
+      );
+      await bus.publish('seats:changed', { sessionId, userIds: [userId] });
+    },
+  }),
+
+  // Without `userIds`, every hand in the class goes down.
+  staffEvent(
+    CLASS_EVENTS.lowerHands,
+    { userIds: idList().optional() },
+    async (tx, services, session, { userIds }) => {
+      const lowered = await tx.rows(
+        `update seats set hand_raised_at = null
+         where session_id = $1 and hand_raised_at is not null
+           and ($2::uuid[] is null or user_id = any($2))
+         returning user_id`,
+        [session.id, userIds],
+      );
+      announceSeats(tx, services, session.id, userIdsOf(lowered));
+    },
+  ),
+
+  // Lifts the student's lock and features their tile. Unmuting stays their own choice.
+  staffEvent(CLASS_EVENTS.callOn, { userId: id() }, async (tx, services, session, { userId }) => {
+    await tx.row(
+      `update seats set hand_raised_at = null, called_on_at = $3, mic_lock = false
+       where session_id = $1 and user_id = $2 and status = 'admitted'`,
+      [session.id, userId, services.clock.now()],
+    );
+    announceSeats(tx, services, session.id, [userId]);
+  }),
+];

@@ -1,0 +1,133 @@
+import { CLASS_EVENTS } from '#rules/classroom.js';
+import { aboutSession } from '#rules/fields.js';
+import { LIMITS, RATES } from '#rules/limits.js';
+import { isStaff } from '#rules/permissions.js';
+
+import { tooFast } from '../core/errors.js';
+import { event } from '../core/operations.js';
+import {
+  closeConnections,
+  openConnection,
+  renewConnections,
+  sweepConnections,
+} from './connections.js';
+import { attach, attachedSockets, detach } from './devices.js';
+import { admit } from './lobby.js';
+import { settlePodium } from './podium.js';
+import { announceSeats, lockUnendedSession } from './seats.js';
+
+async function refuseIfLobbyIsFull(tx, session, userId) {
+  const { waiting } = await tx.row(
+    `select count(*) as waiting from seats
+     where session_id = $1 and status = 'waiting' and user_id <> $3
+       and not exists (select from memberships where course_id = $2 and user_id = seats.user_id)`,
+    [session.id, session.courseId, userId],
+  );
+  if (waiting >= LIMITS.waitingNonMembers) throw tooFast('The lobby is full. Try again later.');
+}
+
+/** Finds or makes the actor's seat and opens a connection to it. */
+async function arrive(tx, services, actor) {
+  const { sessionId, userId, role } = actor;
+  const now = services.clock.now();
+  const session = await lockUnendedSession(tx, sessionId, { shared: role !== 'instructor' });
+  const seat = await tx.row(
+    `insert into seats (session_id, user_id, knocked_at) values ($1, $2, $3)
+     on conflict (session_id, user_id) do update set knocked_at = seats.knocked_at
+     returning status`,
+    [sessionId, userId, now],
+  );
+  const connectionId = await openConnection(tx, actor, now);
+
+  const waiting = seat.status === 'waiting';
+  if (isStaff(role) || (waiting && role && session.autoAdmit)) {
+    await admit(tx, services, session, [userId]);
+  } else if (waiting && !role) {
+    await refuseIfLobbyIsFull(tx, session, userId);
+  }
+  announceSeats(tx, services, sessionId, [userId]);
+  if (role === 'instructor' && !session.podiumUserId) await settlePodium(tx, services, sessionId);
+  return connectionId;
+}
+
+/** Ends this socket's stay in a class, if it has one, as a drop that it may come back from. */
+async function drop(socket, services, at) {
+  const stay = detach(socket);
+  if (!stay) return;
+  await services.db.transaction((tx) => closeConnections(tx, services, [stay.connectionId], at));
+}
+
+/** Leaving on purpose also gives up the podium, a raised hand and a place in the lobby. */
+async function leave(tx, services, { classroom, connectionId }, userId) {
+  await closeConnections(tx, services, [connectionId], services.clock.now());
+  await tx.row(
+    `with gone as (
+       select where not exists (select from connections where session_id = $1 and user_id = $2)),
+     unlisted as (
+       delete from seats using gone where session_id = $1 and user_id = $2 and status = 'waiting')
+     update seats set hand_raised_at = null, mic_on = false, camera_on = false from gone
+     where session_id = $1 and user_id = $2 and status = 'admitted'`,
+    [classroom.id, userId],
+  );
+  if (classroom.session.podiumUserId === userId) await settlePodium(tx, services, classroom.id);
+}
+
+export const presenceEvents = [
+  event(CLASS_EVENTS.join, {
+    capability: 'knock',
+    schema: aboutSession(),
+    rate: RATES.knock,
+    async handler({ actor, socket }, services) {
+      const { db, clock, classrooms } = services;
+      if (socket.disconnected) return;
+      await drop(socket, services, clock.now());
+      const { classroom, release } = await classrooms.hold(actor.sessionId);
+      try {
+        const connectionId = await db.transaction((tx) => arrive(tx, services, actor));
+        attach(socket, { classroom, release, connectionId, heardAt: clock.now() });
+      } catch (error) {
+        release();
+        throw error;
+      }
+    },
+  }),
+
+  event(CLASS_EVENTS.leave, {
+    capability: 'knock',
+    schema: aboutSession(),
+    async handler({ actor, socket }, services) {
+      if (socket.data.stay?.classroom.id !== actor.sessionId) return;
+      const stay = detach(socket);
+      await services.db.transaction((tx) => leave(tx, services, stay, actor.userId));
+    },
+  }),
+];
+
+export function watchSocket(socket, services) {
+  const { clock, log } = services;
+  socket.conn.on('heartbeat', () => {
+    if (socket.data.stay) socket.data.stay.heardAt = clock.now();
+  });
+  socket.on('disconnect', (reason) => {
+    const at = (reason === 'ping timeout' && socket.data.stay?.heardAt) || clock.now();
+    socket.data
+      .inTurn(() => drop(socket, services, at))
+      .catch((error) => log.warn(`A leave is left to the sweep: ${error.message}`));
+  });
+}
+
+/** Vouches for this server's connections, and catches up on anything it was not told. */
+export async function heartbeat(services) {
+  const classrooms = services.classrooms.all();
+  const sockets = classrooms.flatMap(attachedSockets);
+  const stays = sockets.map((socket) => socket.data.stay);
+  const open = await renewConnections(services.db, stays);
+  await sweepConnections(services);
+  for (const classroom of classrooms) await classroom.refresh();
+
+  // A socket that was swept while this server was cut off reconnects, and so joins afresh.
+  sockets.forEach((socket, index) => {
+    const stay = stays[index];
+    if (socket.data.stay === stay && !open.has(stay.connectionId)) socket.conn.close();
+  });
+}

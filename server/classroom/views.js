@@ -1,0 +1,54 @@
+export const SESSION_SQL = `select sessions.*, courses.title as course_title
+  from sessions join courses on courses.id = course_id`;
+
+/** A session as anyone holding its class link may see it, so without its meeting links. */
+export const sessionView = (session, { publicUrl }) => ({
+  id: session.id,
+  courseId: session.courseId,
+  courseTitle: session.courseTitle,
+  startsAt: session.startsAt,
+  durationMin: session.durationMin,
+  state: session.state,
+  wentLiveAt: session.wentLiveAt,
+  endedAt: session.endedAt,
+  meetingKind: session.meetingLinks ? 'linked' : 'managed',
+  autoAdmit: session.autoAdmit,
+  micsLocked: session.micsLocked,
+  podiumUserId: session.podiumUserId,
+  classLink: `${publicUrl}/app/class/${session.id}`,
+});
+
+/** A person as their room sees them. It is sent very often, so what is off or empty is left out. */
+export const personView = (seat) => ({
+  userId: seat.userId,
+  name: seat.displayName,
+  role: seat.role ?? undefined,
+  guest: !seat.verified || undefined,
+  roomId: seat.roomId ?? undefined,
+  handRaisedAt: seat.handRaisedAt ?? undefined,
+  calledOnAt: seat.calledOnAt ?? undefined,
+  micOn: seat.micOn || undefined,
+  cameraOn: seat.cameraOn || undefined,
+  screenOn: seat.screenOn || undefined,
+  micLock: seat.micLock ?? undefined,
+  cameraLocked: seat.cameraLocked || undefined,
+});
+
+export const ownView = (seat) => ({
+  ...personView(seat),
+  status: seat.removed ? 'removed' : seat.status,
+});
+
+/** A guest's address is only a claim, so staff are not shown it. */
+export const lobbyView = (seat) => ({
+  userId: seat.userId,
+  name: seat.displayName,
+  email: seat.verified ? seat.email : null,
+  verified: seat.verified,
+  member: seat.role !== null,
+  status: seat.status,
+  knockedAt: seat.knockedAt,
+  connected: seat.connected,
+});
+
+export const isInLobby = (seat) => Boolean(seat) && seat.status !== 'admitted' && !seat.removed;
