@@ -1,0 +1,42 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdir, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import path from 'node:path';
+
+import { answers } from './ports.js';
+
+/**
+ * Claims a data folder. Gives a function that releases it, or null if it is in use. A claim is a
+ * listening unix socket, so it ends with its process however that ends.
+ */
+export async function claimDataDir(dataDir) {
+  const claims = path.join(dataDir, 'claims');
+  await mkdir(claims, { recursive: true, mode: 0o700 });
+
+  // A socket's path must be short, so the folder is reached through a link.
+  const scratch = await mkdtemp('/tmp/classroom-');
+  const shortcut = path.join(scratch, 'claims');
+  const mine = randomBytes(8).toString('hex');
+  const holder = createServer((socket) => socket.destroy()).unref();
+  async function release() {
+    holder.close();
+    await rm(path.join(claims, mine), { force: true });
+  }
+
+  try {
+    await symlink(claims, shortcut);
+    // Claiming before looking means that two starts cannot both miss each other.
+    await once(holder.listen(path.join(shortcut, mine)), 'listening');
+    for (const other of (await readdir(claims)).filter((name) => name !== mine)) {
+      if (await answers({ path: path.join(shortcut, other) })) {
+        await release();
+        return null;
+      }
+      await rm(path.join(claims, other), { force: true });
+    }
+    return release;
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
+}

@@ -1,0 +1,10 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Class video</title>
+    <script src="main.js" defer></script>
+  </head>
+  <body></body>
+</html>

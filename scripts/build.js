@@ -1,0 +1,4 @@
+import { buildWhatIsStale } from '../launcher/build.js';
+import { runCommand } from '../launcher/problem.js';
+
+await runCommand(buildWhatIsStale);
