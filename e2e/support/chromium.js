@@ -1,0 +1,22 @@
+import { findProgram } from '../../launcher/programs.js';
+
+export const findChromium = () =>
+  ['chromium', 'chromium-browser', 'google-chrome'].map(findProgram).find(Boolean);
+
+/**
+ * Chromium with a made-up camera and screen, and a microphone that beeps or plays `audioFile`, a
+ * WAV. It accepts every prompt to capture, unless it `refuses`.
+ */
+export const chromiumOptions = ({ audioFile, refuses } = {}) => ({
+  executablePath: findChromium(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    ...(audioFile ? [`--use-file-for-fake-audio-capture=${audioFile}`] : []),
+    refuses ? '--deny-permission-prompts' : '--use-fake-ui-for-media-stream',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--disable-gpu',
+  ],
+});
