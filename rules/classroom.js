@@ -50,3 +50,7 @@ export const isCameraLocked = (person) => !isStaff(person.role) && Boolean(perso
 /** In the main room only the podium holder shares; in a breakout anyone whose camera is free. */
 export const mayShareScreen = (session, person) =>
   person.roomId ? !isCameraLocked(person) : session.podiumUserId === person.userId;
+
+/** The room whose video a person receives. Null is the main room. */
+export const viewedRoomId = (person) =>
+  (isStaff(person.role) ? person.lookingInRoomId : null) ?? person.roomId ?? null;

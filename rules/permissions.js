@@ -56,3 +56,7 @@ export function refusal(capability, standing) {
 }
 
 export const can = (capability, standing) => refusal(capability, standing) === null;
+
+/** For a Course as the server lists it to one of its members, who is always verified. */
+export const canInCourse = (capability, { role, taGrading }) =>
+  can(capability, { verified: true, role, taGrading });

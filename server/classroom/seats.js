@@ -42,7 +42,8 @@ export async function movePeople(tx, services, sessionId, moves) {
   const made = await tx.rows(
     `with moved as (
        update seats
-       set room_id = move.room_id, screen_on = false, hand_raised_at = null, called_on_at = null
+       set room_id = move.room_id, looking_in_room_id = null, screen_on = false,
+         hand_raised_at = null, called_on_at = null
        from unnest($2::uuid[], $3::uuid[]) as move (user_id, room_id)
        where session_id = $1 and seats.user_id = move.user_id and status = 'admitted'
          and seats.room_id is distinct from move.room_id

@@ -25,6 +25,7 @@ export const personView = (seat) => ({
   role: seat.role ?? undefined,
   guest: !seat.verified || undefined,
   roomId: seat.roomId ?? undefined,
+  lookingInRoomId: seat.lookingInRoomId ?? undefined,
   handRaisedAt: seat.handRaisedAt ?? undefined,
   calledOnAt: seat.calledOnAt ?? undefined,
   micOn: seat.micOn || undefined,

@@ -9,6 +9,8 @@ create table seats (
   admitted_at timestamptz,
   -- Null is the main room.
   room_id uuid,
+  -- A room that this member of staff watches and hears without being in it.
+  looking_in_room_id uuid,
   hand_raised_at timestamptz,
   hand_raises int not null default 0,
   called_on_at timestamptz,
