@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function ActivitiesScreen() {
+  return <Screen title="Activities" icon="clipboard" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function RosterScreen() {
+  return <Screen title="Roster" icon="people" />;
+}

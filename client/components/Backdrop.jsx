@@ -1,0 +1,27 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useColors } from '@/hooks/useTheme';
+
+const UPRIGHT = 'M0 0H100V58C88 88 70 70 52 80C33 91 16 108 0 90Z';
+const SIDEWAYS = 'M8 0H100V96C84 106 74 84 60 70C45 55 24 62 12 42C4 28 2 12 8 0Z';
+
+/** The one soft blob behind every screen. */
+export function Backdrop() {
+  const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  return (
+    <View aria-hidden style={[styles.corner, sideways ? styles.sideways : styles.upright]}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Path d={sideways ? SIDEWAYS : UPRIGHT} fill={colors.blob} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+  upright: { width: '100%', height: 250 },
+  sideways: { width: '80%', height: '90%' },
+});

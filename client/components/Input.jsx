@@ -1,0 +1,69 @@
+import { useField } from 'formik';
+import { TextInput } from 'react-native';
+
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { FONTS, RADIUS, SPACE } from '@/constants/theme';
+import { themed, useColors } from '@/hooks/useTheme';
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" variant="secondary" color="danger">
+      {message}
+    </Text>
+  );
+}
+
+/** A labelled text box for use on a card. With `hideLabel` only screen readers get the label. */
+export function Input({ label, hideLabel, hint, error, grow, style, ...props }) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Stack gap="tight" grow={grow}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        style={[styles.box, props.multiline && styles.multiline, error && styles.invalid, style]}
+        {...props}
+      />
+      <FieldError message={error} />
+      {hint && !error && (
+        <Text variant="secondary" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** An Input bound to the field `name` of the form around it. */
+export function TextField({ name, ...props }) {
+  const [field, { touched, error }, { setValue }] = useField(name);
+  return (
+    <Input
+      value={String(field.value ?? '')}
+      onChangeText={(text) => setValue(text)}
+      error={touched ? error : undefined}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  box: {
+    minHeight: 48,
+    padding: SPACE.medium,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.page,
+    backgroundColor: colors.page,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+}));

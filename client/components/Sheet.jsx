@@ -1,0 +1,57 @@
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/theme';
+import { themed } from '@/hooks/useTheme';
+
+/**
+ * Open while mounted: a sheet from the bottom on phones, a dialog on wide screens. A tap outside
+ * does not close it, so that typing is never lost by accident.
+ */
+export function Sheet({ title, onClose, children }) {
+  const styles = useStyles();
+  const wide = useWindowDimensions().width >= WIDTHS.twoColumns;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
+        <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
+          <Row style={styles.header}>
+            <Text role="heading" variant="dialog" color="berry" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" color="muted" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    maxHeight: '90%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+    ...SHADOW.dialog,
+  },
+  dialog: { width: 520, borderRadius: RADIUS.sheet },
+  header: { paddingTop: SPACE.medium, paddingLeft: SPACE.gutter, paddingRight: SPACE.medium },
+  title: { flex: 1 },
+  body: { gap: SPACE.large, padding: SPACE.gutter, paddingTop: SPACE.small },
+}));

@@ -1,0 +1,3 @@
+export const COURSES = {
+  one: (courseId) => `/courses/${courseId}`,
+};

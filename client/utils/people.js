@@ -1,0 +1,15 @@
+import { PERSON_FILLS } from '@/constants/theme';
+
+export const personFill = (userId) =>
+  PERSON_FILLS[parseInt(userId.slice(-4), 16) % PERSON_FILLS.length];
+
+/** The first letters of a name's first two words, in any script. */
+export function initialsOf(name) {
+  const words = name.split(' ').slice(0, 2);
+  return words
+    .map((word) => [...word.replace(/^[(["']+/, '')][0])
+    .join('')
+    .toUpperCase();
+}
+
+export const byName = (a, b) => a.name.localeCompare(b.name, undefined, { numeric: true });
