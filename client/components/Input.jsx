@@ -15,13 +15,28 @@ export function FieldError({ message }) {
   );
 }
 
-/** A labelled text box for use on a card. With `hideLabel` only screen readers get the label. */
-export function Input({ label, hideLabel, hint, error, grow, style, ...props }) {
-  const styles = useStyles();
-  const colors = useColors();
+/** Puts a label above a control, and its error or else its hint below. */
+export function Labelled({ label, hideLabel, hint, error, grow, children }) {
   return (
     <Stack gap="tight" grow={grow}>
       {!hideLabel && <Text variant="label">{label}</Text>}
+      {children}
+      <FieldError message={error} />
+      {Boolean(hint) && !error && (
+        <Text variant="secondary" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** A labelled text box for use on a card. With `hideLabel` only screen readers get the label. */
+export function Input({ label, hideLabel, hint, error, grow, style, ...props }) {
+  const styles = useBoxStyles();
+  const colors = useColors();
+  return (
+    <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error} grow={grow}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -29,13 +44,7 @@ export function Input({ label, hideLabel, hint, error, grow, style, ...props }) 
         style={[styles.box, props.multiline && styles.multiline, error && styles.invalid, style]}
         {...props}
       />
-      <FieldError message={error} />
-      {hint && !error && (
-        <Text variant="secondary" color="muted">
-          {hint}
-        </Text>
-      )}
-    </Stack>
+    </Labelled>
   );
 }
 
@@ -52,12 +61,13 @@ export function TextField({ name, ...props }) {
   );
 }
 
-const useStyles = themed((colors) => ({
+export const useBoxStyles = themed((colors) => ({
   box: {
     minHeight: 48,
     padding: SPACE.medium,
     borderRadius: RADIUS.control,
     borderWidth: 1,
+    borderStyle: 'solid',
     borderColor: colors.page,
     backgroundColor: colors.page,
     color: colors.text,

@@ -1,0 +1,37 @@
+import { isValid } from 'date-fns/isValid';
+import { useEffect, useRef } from 'react';
+import { unstable_createElement as createElement, useColorScheme } from 'react-native';
+
+import { useBoxStyles } from '@/components/Input';
+import { whenText } from '@/utils/wording';
+
+/** An HTML input that takes React Native styles. */
+const BrowserInput = (props) => createElement('input', props);
+
+export function DateTimeInput({ label, value, invalid, onChange }) {
+  const styles = useBoxStyles();
+  const colorScheme = useColorScheme();
+  const input = useRef(null);
+
+  // A half-typed date reads as empty. It becomes an invalid Date, so that the form refuses it
+  // instead of dropping it, and clearing has to wipe its parts by hand.
+  const report = ({ target }) =>
+    onChange(target.value || target.validity.badInput ? new Date(target.value) : null);
+  useEffect(() => {
+    if (!value) input.current.value = '';
+  }, [value]);
+
+  return (
+    <BrowserInput
+      ref={input}
+      type="datetime-local"
+      max="9999-12-31T23:59"
+      aria-label={label}
+      aria-invalid={invalid}
+      value={isValid(value) ? whenText(value, "yyyy-MM-dd'T'HH:mm") : ''}
+      style={[styles.box, invalid && styles.invalid, { colorScheme, boxSizing: 'border-box' }]}
+      onChange={report}
+      onBlur={report}
+    />
+  );
+}

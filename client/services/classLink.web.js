@@ -1,0 +1,3 @@
+import { copyText } from '@/services/clipboard';
+
+export const shareClassLink = ({ classLink }) => copyText('Class link', classLink);
