@@ -1,0 +1,4 @@
+export const PUSHES = {
+  uploads: '/uploads',
+  inRoom: (sessionId, roomId) => `/sessions/${sessionId}/pushes?roomId=${roomId}`,
+};
