@@ -1,1 +1,3 @@
-export default {};
+import { breakoutsSlice } from '@/stores/breakouts';
+
+export default { slice: breakoutsSlice };
