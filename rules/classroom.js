@@ -30,6 +30,7 @@ export const CLASS_EVENTS = {
   lobbyChanged: 'lobby:waiting',
   roomEntered: 'room:enter',
   chatHistory: 'chat:history',
+  switchedOff: 'media:switched-off',
 };
 
 /** `clientId` makes a retried message the same message. */
@@ -54,3 +55,23 @@ export const mayShareScreen = (session, person) =>
 /** The room whose video a person receives. Null is the main room. */
 export const viewedRoomId = (person) =>
   (isStaff(person.role) ? person.lookingInRoomId : null) ?? person.roomId ?? null;
+
+const earliestFirst = (field) => (a, b) =>
+  new Date(a[field]) - new Date(b[field]) || a.userId.localeCompare(b.userId);
+
+/** Raised hands in order, as `{ person, place }`. Each room counts its own places from 1. */
+export function handsQueue(people) {
+  const lengths = new Map();
+  return people
+    .filter((person) => person.handRaisedAt)
+    .sort(earliestFirst('handRaisedAt'))
+    .map((person) => {
+      const place = (lengths.get(person.roomId) ?? 0) + 1;
+      lengths.set(person.roomId, place);
+      return { person, place };
+    });
+}
+
+/** The lobby's entries that are waiting, or denied, in the order of their first knock. */
+export const lobbyQueue = (entries, status) =>
+  entries.filter((entry) => entry.status === status).sort(earliestFirst('knockedAt'));

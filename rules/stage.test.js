@@ -71,7 +71,9 @@ test('everything lies on the stage, and nothing overlaps', () => {
   check(anyRooms, anyStages, between(-1, 9), (room, size, page) => {
     const layout = arrangeStage(room, size, page);
     const { podium, stripLabel, grid } = layout;
-    const parts = [podium?.area, stripLabel, grid?.heading, ...besidePodium(layout)].filter(Boolean);
+    const parts = [podium?.area, stripLabel, grid?.heading, ...besidePodium(layout)].filter(
+      Boolean,
+    );
     parts.forEach((part, index) => {
       assert.ok(part.width > 0 && part.height > 0);
       assert.ok(contains({ x: 0, y: 0, ...size }, part));
@@ -113,7 +115,10 @@ test('the strip holds up to six staff, and the other staff lead the grid', () =>
     const seated = Math.min(LIMITS.stripSeats, others.filter(({ role }) => isStaff(role)).length);
     const ids = others.map((person) => person.userId);
     assert.deepEqual(idsAt('strip', pages[0]), ids.slice(0, seated));
-    assert.deepEqual(pages.flatMap((page) => idsAt('grid', page)), ids.slice(seated));
+    assert.deepEqual(
+      pages.flatMap((page) => idsAt('grid', page)),
+      ids.slice(seated),
+    );
     assert.equal(pages[0].stripLabel !== null, seated > 0);
   });
 });

@@ -4,6 +4,7 @@ const MARGIN = 8;
 const STRIP_LABEL_HEIGHT = 24;
 const GRID_HEADING_HEIGHT = 44;
 const SMALLEST_PODIUM = { width: 120, height: 68 };
+const SMALLEST_FRONT = { width: 240, height: 170 };
 const SMALLEST_GRID = { width: 216, height: GRID_HEADING_HEIGHT + 68 };
 
 export const SMALLEST_TILE = 44;
@@ -83,13 +84,17 @@ function stripHeightUnder({ width, height }, count) {
 export function divideStage(stage, emphasis, stripCount) {
   const { across, down, aspect } = FRONT_SHARES[emphasis];
   const frontWidth = Math.min(stage.width * across, stage.width - 2 * GAP - SMALLEST_GRID.width);
-  const frontHeight = stage.width / aspect + stripHeightUnder(stage, stripCount);
-  const [front, grid] =
-    stage.width >= 1.6 * stage.height
-      ? cutLeft(stage, frontWidth, 2 * GAP)
-      : cutTop(stage, Math.min(frontHeight, stage.height * down), 0);
-  const bothFit = holds(grid, SMALLEST_GRID) && front.width >= grid.width && front.height >= 170;
-  return bothFit ? { front, grid } : { front: stage, grid: null };
+  const frontHeight = Math.min(
+    stage.width / aspect + stripHeightUnder(stage, stripCount),
+    Math.max(stage.height * down, SMALLEST_FRONT.height),
+    stage.height - SMALLEST_GRID.height,
+  );
+  const beside = cutLeft(stage, frontWidth, 2 * GAP);
+  const above = cutTop(stage, frontHeight, 0);
+  const choices = stage.width >= 1.6 * stage.height ? [beside, above] : [above, beside];
+  const bothFit = ([front, grid]) => holds(front, SMALLEST_FRONT) && holds(grid, SMALLEST_GRID);
+  const [front, grid] = choices.find(bothFit) ?? [stage, null];
+  return { front, grid };
 }
 
 /** `{ podium, stripLabel, strip }`. The strip gives way only when its tiles could not be tapped. */

@@ -39,13 +39,19 @@ export const handEvents = [
     },
   ),
 
-  // Lifts the student's lock and features their tile. Unmuting stays their own choice.
+  // Lifts the student's lock and features their tile, in place of the last one called on in their
+  // room. Unmuting stays their own choice.
   staffEvent(CLASS_EVENTS.callOn, { userId: id() }, async (tx, services, session, { userId }) => {
-    await tx.row(
-      `update seats set hand_raised_at = null, called_on_at = $3, mic_lock = false
-       where session_id = $1 and user_id = $2 and status = 'admitted'`,
+    const replaced = await tx.rows(
+      `with called as (
+         update seats set hand_raised_at = null, called_on_at = $3, mic_lock = false
+         where session_id = $1 and user_id = $2 and status = 'admitted' returning room_id)
+       update seats set called_on_at = null from called
+       where session_id = $1 and user_id <> $2 and called_on_at is not null
+         and seats.room_id is not distinct from called.room_id
+       returning user_id`,
       [session.id, userId, services.clock.now()],
     );
-    announceSeats(tx, services, session.id, [userId]);
+    announceSeats(tx, services, session.id, [userId, ...userIdsOf(replaced)]);
   }),
 ];

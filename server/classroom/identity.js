@@ -57,8 +57,8 @@ async function passSeat(tx, services, session, guestId, userId) {
        update presence_events set user_id = $3
        where session_id = $1 and user_id = $2 and (kind <> 'deny' or not $4))
      insert into seats (session_id, user_id, status, knocked_at, admitted_at, room_id, mic_lock,
-       camera_locked)
-     select $1, $3, status, knocked_at, admitted_at, room_id, mic_lock, camera_locked
+       camera_locked, seat_number)
+     select $1, $3, status, knocked_at, admitted_at, room_id, mic_lock, camera_locked, seat_number
      from guest where not $4
      on conflict (session_id, user_id) do update set status = excluded.status,
        knocked_at = least(seats.knocked_at, excluded.knocked_at),

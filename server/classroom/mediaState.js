@@ -1,6 +1,7 @@
 import { CLASS_EVENTS, isCameraLocked, isMicLocked, mayShareScreen } from '#rules/classroom.js';
 import { aboutSession, flag, id } from '#rules/fields.js';
 
+import { channels } from '../core/channels.js';
 import { conflict, forbidden } from '../core/errors.js';
 import { event } from '../core/operations.js';
 import { refuseIfStaff, staffEvent } from './lobby.js';
@@ -41,6 +42,13 @@ async function setOwnMedia(tx, services, actor, wanted) {
   announceSeats(tx, services, sessionId, [userId]);
 }
 
+/** A seat shows that something is off, but not that it was staff who switched it off. */
+function tellSwitchedOff(tx, { io }, sessionId, userIds, source) {
+  if (userIds.length === 0) return;
+  const devices = userIds.map((userId) => channels.seat(sessionId, userId));
+  tx.afterCommit(() => io.to(devices).emit(CLASS_EVENTS.switchedOff, { source }));
+}
+
 async function muteStudents(tx, services, session) {
   const muted = await tx.rows(
     `update seats set mic_on = false
@@ -51,6 +59,7 @@ async function muteStudents(tx, services, session) {
     [session.id, session.courseId],
   );
   announceSeats(tx, services, session.id, userIdsOf(muted));
+  tellSwitchedOff(tx, services, session.id, userIdsOf(muted), 'mic');
 }
 
 /** Staff only ever switch things off, or lift a lock. */
@@ -62,7 +71,7 @@ async function moderate(tx, services, session, input) {
   await tx.row(
     `update seats set mic_lock = coalesce($6, mic_lock), camera_locked = coalesce($7, camera_locked),
        mic_on = mic_on and not $3, camera_on = camera_on and not $4,
-       screen_on = screen_on and not $5
+       screen_on = screen_on and not $5, called_on_at = case when not $3 then called_on_at end
      where session_id = $1 and user_id = $2`,
     [
       session.id,
@@ -75,6 +84,8 @@ async function moderate(tx, services, session, input) {
     ],
   );
   announceSeats(tx, services, session.id, [userId]);
+  const source = (mute && 'mic') || (stopCamera && 'camera') || (stopScreen && 'screen');
+  if (source) tellSwitchedOff(tx, services, session.id, [userId], source);
 }
 
 export const mediaStateEvents = [

@@ -1,5 +1,5 @@
 import { CLASS_EVENTS } from '#rules/classroom.js';
-import { aboutSession } from '#rules/fields.js';
+import { aboutSession, flag } from '#rules/fields.js';
 import { LIMITS, RATES } from '#rules/limits.js';
 import { isStaff } from '#rules/permissions.js';
 
@@ -26,6 +26,12 @@ async function refuseIfLobbyIsFull(tx, session, userId) {
   if (waiting >= LIMITS.waitingNonMembers) throw tooFast('The lobby is full. Try again later.');
 }
 
+const skipsLobby = (session, role) => isStaff(role) || Boolean(role && session.autoAdmit);
+
+/** Whether joining would put a newcomer on the stage without a moment to check their devices. */
+const walksStraightIn = ({ session, seats }, { userId, role }) =>
+  session.state === 'live' && !seats.has(userId) && skipsLobby(session, role);
+
 /** Finds or makes the actor's seat and opens a connection to it. */
 async function arrive(tx, services, actor) {
   const { sessionId, userId, role } = actor;
@@ -40,7 +46,7 @@ async function arrive(tx, services, actor) {
   const connectionId = await openConnection(tx, actor, now);
 
   const waiting = seat.status === 'waiting';
-  if (isStaff(role) || (waiting && role && session.autoAdmit)) {
+  if (isStaff(role) || (waiting && skipsLobby(session, role))) {
     await admit(tx, services, session, [userId]);
   } else if (waiting && !role) {
     await refuseIfLobbyIsFull(tx, session, userId);
@@ -65,8 +71,8 @@ async function leave(tx, services, { classroom, connectionId }, userId) {
        select where not exists (select from connections where session_id = $1 and user_id = $2)),
      unlisted as (
        delete from seats using gone where session_id = $1 and user_id = $2 and status = 'waiting')
-     update seats set hand_raised_at = null, mic_on = false, camera_on = false from gone
-     where session_id = $1 and user_id = $2 and status = 'admitted'`,
+     update seats set hand_raised_at = null, called_on_at = null, mic_on = false, camera_on = false
+     from gone where session_id = $1 and user_id = $2 and status = 'admitted'`,
     [classroom.id, userId],
   );
   if (classroom.session.podiumUserId === userId) await settlePodium(tx, services, classroom.id);
@@ -75,13 +81,17 @@ async function leave(tx, services, { classroom, connectionId }, userId) {
 export const presenceEvents = [
   event(CLASS_EVENTS.join, {
     capability: 'knock',
-    schema: aboutSession(),
+    schema: aboutSession({ pauseAtDoor: flag() }),
     rate: RATES.knock,
-    async handler({ actor, socket }, services) {
+    async handler({ input, actor, socket }, services) {
       const { db, clock, classrooms } = services;
       if (socket.disconnected) return;
       await drop(socket, services, clock.now());
       const { classroom, release } = await classrooms.hold(actor.sessionId);
+      if (input.pauseAtDoor && walksStraightIn(classroom, actor)) {
+        release();
+        return { atDoor: true };
+      }
       try {
         const connectionId = await db.transaction((tx) => arrive(tx, services, actor));
         attach(socket, { classroom, release, connectionId, heardAt: clock.now() });

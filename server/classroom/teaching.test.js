@@ -119,3 +119,24 @@ test('a class nobody ends is ended once empty, as of when its staff left', async
   assert.ok(endedAt >= beforeLeaving && endedAt <= afterLeaving);
   await assert.rejects(students[0].enter(), /has ended/);
 });
+
+test('one student at a time is called on, until the next is or they are muted', async () => {
+  const { instructor, students } = await school.openClass({ students: 2 });
+  const calledOn = async () =>
+    (await instructor.snapshot()).people.filter((each) => each.calledOnAt).map((each) => each.name);
+  for (const { id } of students) await instructor.send(CLASS_EVENTS.callOn, { userId: id });
+  assert.deepEqual(await calledOn(), ['Student 2']);
+  await instructor.send(CLASS_EVENTS.moderate, { userId: students[1].id, mute: true });
+  assert.deepEqual(await calledOn(), []);
+});
+
+test('muting all students tells only those whose microphone was on', async () => {
+  const { instructor, students } = await school.openClass({ students: 2 });
+  const everyone = [instructor, ...students];
+  const told = everyone.map((person) => heardBy(person, CLASS_EVENTS.switchedOff));
+  await instructor.send(CLASS_EVENTS.muteStudents);
+  await students[0].send(CLASS_EVENTS.setMedia, { micOn: true });
+  await instructor.send(CLASS_EVENTS.muteStudents);
+  await Promise.all(everyone.map((person) => person.say('Still here')));
+  assert.deepEqual(told, [[], [{ source: 'mic' }], []]);
+});

@@ -1,4 +1,6 @@
-export const SESSION_SQL = `select sessions.*, courses.title as course_title
+export const SESSION_SQL = `select sessions.*, courses.title as course_title,
+    exists (select from seats where session_id = sessions.id and user_id = podium_user_id
+            and room_id is not null) as podium_in_breakout
   from sessions join courses on courses.id = course_id`;
 
 /** A session as anyone holding its class link may see it, so without its meeting links. */
@@ -15,12 +17,14 @@ export const sessionView = (session, { publicUrl }) => ({
   autoAdmit: session.autoAdmit,
   micsLocked: session.micsLocked,
   podiumUserId: session.podiumUserId,
+  podiumInBreakout: session.podiumInBreakout,
   classLink: `${publicUrl}/app/class/${session.id}`,
 });
 
 /** A person as their room sees them. It is sent very often, so what is off or empty is left out. */
 export const personView = (seat) => ({
   userId: seat.userId,
+  seatNumber: seat.seatNumber,
   name: seat.displayName,
   role: seat.role ?? undefined,
   guest: !seat.verified || undefined,
