@@ -24,8 +24,9 @@ export async function closeConnections(tx, services, connectionIds, at) {
        insert into presence_events (session_id, user_id, kind, connection_id, at)
        select session_id, user_id, 'leave', id, coalesce($2, heard_at) from closed),
      unshared as (
-       update seats set screen_on = false from closed
-       where seats.session_id = closed.session_id and seats.user_id = closed.user_id and screen_on
+       update seats set screen_on = false, looking_in_room_id = null from closed
+       where seats.session_id = closed.session_id and seats.user_id = closed.user_id
+         and (screen_on or looking_in_room_id is not null)
          and not exists (select from connections where session_id = seats.session_id
                          and user_id = seats.user_id and id <> all($1)))
      select session_id, user_id, coalesce($2, heard_at) as at, podium_user_id = user_id as on_podium

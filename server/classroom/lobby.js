@@ -58,14 +58,14 @@ async function admitWaitingMembers(tx, services, session) {
   await admit(tx, services, session, userIdsOf(members));
 }
 
-/** An event for staff whose `work(tx, services, session, input)` holds the session's lock. */
+/** An event for staff whose `work(tx, services, session, input, actor)` holds the session's lock. */
 export const staffEvent = (name, fields, work) =>
   event(name, {
     capability: 'runClass',
     schema: aboutSession(fields),
-    handler: ({ input }, services) =>
+    handler: ({ input, actor }, services) =>
       services.db.transaction(async (tx) =>
-        work(tx, services, await lockUnendedSession(tx, input.sessionId), input),
+        work(tx, services, await lockUnendedSession(tx, input.sessionId), input, actor),
       ),
   });
 
