@@ -3,15 +3,17 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import path from 'node:path';
+import zlib from 'node:zlib';
 
 import { prepareFolder } from './folders.js';
 import { SetupProblem } from './problem.js';
-import { PACKAGE_DIR, packageProgram, runVisibly } from './programs.js';
+import { inPackage, packageProgram, PROGRESS, runVisibly } from './programs.js';
 
 const STAMP = '.sources';
 const ONLY_FOR_TESTS = /\.test\.jsx?$|^client\/testing\//;
-
-const inPackage = (...parts) => path.join(PACKAGE_DIR, ...parts);
+const WORTH_COMPRESSING = /\.(js|css|ttf)$/;
+// The highest quality takes ten times as long, to save under a tenth more.
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 /** Runs `expo export`, and gives its exit code. */
 export async function exportApp(args) {
@@ -20,8 +22,7 @@ export async function exportApp(args) {
   const cache = path.join(cacheHome, 'virtual-classroom');
   await prepareFolder('XDG_CACHE_HOME', cache);
   return runVisibly([packageProgram('expo'), 'export', ...args], {
-    // Progress goes to stderr, since `npm pack` prints the tarball's name on stdout.
-    stdio: ['ignore', process.stderr, process.stderr],
+    stdio: PROGRESS,
     env: { EXPO_OFFLINE: 1, EXPO_NO_TELEMETRY: 1, CI: 1, NODE_ENV: 'production', TMPDIR: cache },
   });
 }
@@ -41,7 +42,7 @@ const PARTS = {
     async build(outdir) {
       const { build } = await import('esbuild');
       await build({
-        absWorkingDir: PACKAGE_DIR,
+        absWorkingDir: inPackage(),
         entryPoints: ['meeting/index.html', 'meeting/main.js'],
         loader: { '.html': 'copy' },
         bundle: true,
@@ -54,7 +55,6 @@ const PARTS = {
 };
 
 function filesIn(source) {
-  if (!existsSync(inPackage(source))) return [];
   if (statSync(inPackage(source)).isFile()) return [source];
   return readdirSync(inPackage(source)).flatMap((name) => filesIn(path.join(source, name)));
 }
@@ -68,10 +68,19 @@ function fingerprint(sources) {
   return hash.digest('hex');
 }
 
+async function compress(folder) {
+  for (const name of readdirSync(folder, { recursive: true })) {
+    if (!WORTH_COMPRESSING.test(name)) continue;
+    const file = path.join(folder, name);
+    const content = readFileSync(file);
+    await writeFile(`${file}.gz`, zlib.gzipSync(content, { level: 9 }));
+    await writeFile(`${file}.br`, zlib.brotliCompressSync(content, BROTLI));
+  }
+}
+
 /** Builds dist/app and dist/meeting, each only if its sources have changed. */
 export async function buildWhatIsStale() {
   for (const [name, { title, sources, build }] of Object.entries(PARTS)) {
-    if (!existsSync(inPackage(sources[0]))) continue;
     const target = inPackage('dist', name);
     const stamp = path.join(target, STAMP);
     const current = fingerprint(sources);
@@ -82,6 +91,7 @@ export async function buildWhatIsStale() {
     const draft = inPackage('dist', `${name}-${process.pid}`);
     try {
       await build(draft);
+      await compress(draft);
       await writeFile(path.join(draft, STAMP), current);
       await rm(target, { recursive: true, force: true });
       await rename(draft, target);

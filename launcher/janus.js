@@ -14,8 +14,10 @@ const OLDEST_VERSION = 1100;
 const MODULES = ['plugins/libjanus_videoroom.so', 'transports/libjanus_websockets.so'];
 const START_MS = 30_000;
 
+export const findJanus = () => findProgram('janus', ['/opt/janus/bin']);
+
 function findInstallation() {
-  const program = findProgram('janus');
+  const program = findJanus();
   if (!program) throw new SetupProblem('Janus is not installed.');
 
   const banner = spawnSync(program, ['--help'], { encoding: 'utf8' }).stdout ?? '';

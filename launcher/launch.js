@@ -1,75 +1,90 @@
+import { networkInterfaces } from 'node:os';
+
+import pg from 'pg';
+
 import { startServer } from '../server/index.js';
-import { prepareFolder } from './folders.js';
 import { janusPair, startJanus } from './janus.js';
-import { claimDataDir } from './lock.js';
-import { tryPort } from './ports.js';
 import { startPostgres } from './postgres.js';
 import { SetupProblem } from './problem.js';
+import { reserveData } from './reserve.js';
 import { readSettings } from './settings.js';
+import { isCheckout } from './setUp.js';
 
-async function checkPort({ port, host }) {
-  await tryPort(port, host).catch(({ code }) => {
-    const advice = {
-      EADDRINUSE: `Port ${port} is in use by another program. Stop that, or set PORT to a free port.`,
-      EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
-    };
-    throw new SetupProblem(advice[code] ?? `HOST must be an address of this machine (${code}).`);
+async function checkDatabase(connectionString) {
+  try {
+    const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    throw new SetupProblem(`Could not connect to DATABASE_URL: ${error.message || error.code}`);
+  }
+}
+
+async function checkJanusClient() {
+  await import('janode').catch(() => {
+    const again = isCheckout()
+      ? 'run: npm ci --include=dev --foreground-scripts'
+      : 'install Virtual Classroom again with: --allow-scripts=unix-dgram --foreground-scripts';
+    throw new SetupProblem(
+      `The Janus client is not compiled. With g++, make and python3 installed, ${again}`,
+    );
   });
 }
+
+const hasNetwork = () =>
+  Object.values(networkInterfaces())
+    .flat()
+    .some(({ internal, family }) => !internal && family === 'IPv4');
 
 /**
  * Starts PostgreSQL and Janus, unless `env` names existing ones, and then the server. `stop()` ends
  * them in reverse order, as does a failure part of the way.
  */
-export async function launch({ env, clock, report = console.log }) {
+export async function launch({ env, clock }) {
   const settings = readSettings(env);
   const { dataDir } = settings;
+  const report = console.log;
+  const janus = [];
   const stops = [];
   async function stop() {
     while (stops.length > 0) await stops.pop()();
   }
 
+  /** Gives the Janus servers to use, which may be none. */
   async function startVideo() {
-    const started = [];
+    if (settings.janus?.length === 0) return [];
     try {
+      await checkJanusClient();
+      if (settings.janus) return settings.janus;
+      report('Starting Janus…');
       for (const plan of janusPair(settings)) {
-        started.push(await startJanus(dataDir, plan, report));
-        stops.push(started.at(-1).stop);
+        janus.push(await startJanus(dataDir, plan, report));
+        stops.push(janus.at(-1).stop);
       }
+      if (!hasNetwork()) report('Video will not connect until this machine is on a network.');
     } catch (error) {
       if (!(error instanceof SetupProblem)) throw error;
-      const lost = started.length > 0 ? 'the backup room' : 'managed video';
+      const lost = janus.length > 0 ? 'the backup room' : 'managed video';
       report(`${error.message}\nEverything but ${lost} will work.`);
     }
-    return started;
+    return janus.map(({ url, secret }) => ({ url, secret }));
   }
 
+  // Whatever is written from here on is people's data, and no other user's business.
+  process.umask(0o077);
   try {
-    await prepareFolder('DATA_DIR', dataDir);
-    await prepareFolder('UPLOADS_DIR', settings.uploadsDir);
-    const release = await claimDataDir(dataDir);
-    if (!release) {
-      throw new SetupProblem(
-        `Virtual Classroom is already running on ${dataDir}. Stop it, or set another DATA_DIR.`,
-      );
-    }
-    stops.push(release);
-    await checkPort(settings);
+    stops.push(await reserveData(settings));
 
     let postgres = null;
-    if (!settings.sharedDatabase) {
+    if (settings.sharedDatabase) {
+      await checkDatabase(settings.databaseUrl);
+    } else {
       report('Starting PostgreSQL…');
       postgres = await startPostgres(dataDir, report);
       stops.push(postgres.stop);
       settings.databaseUrl = postgres.url;
     }
-
-    let janus = [];
-    if (settings.janus.length === 0) {
-      report('Starting Janus…');
-      janus = await startVideo();
-      settings.janus = janus.map(({ url, secret }) => ({ url, secret }));
-    }
+    settings.janus = await startVideo();
 
     const server = await startServer(settings, { clock });
     stops.push(server.close);

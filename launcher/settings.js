@@ -3,7 +3,7 @@ import { homedir } from 'node:os';
 import path from 'node:path';
 
 import { SetupProblem } from './problem.js';
-import { PACKAGE_DIR } from './programs.js';
+import { inPackage } from './programs.js';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
@@ -66,8 +66,8 @@ const SETTINGS = {
   ],
   MAIL_FROM: ['an e-mail address, such as classroom@school.example', matching(/^.*\S@\S+$/)],
   JANUS_URLS: [
-    'a list of WebSocket addresses, such as ws://10.0.0.5:8188,ws://10.0.0.6:8188',
-    listOf(urlWith(/^wss?:\/\//i)),
+    'a list of addresses such as ws://janus.school.example:8188, or "none"',
+    (text) => (/^none$/i.test(text) ? [] : listOf(urlWith(/^wss?:\/\//i))(text)),
   ],
   JANUS_SECRET: ['text', anyText],
   MEDIA_PUBLIC_IP: ['an IPv4 address, such as 203.0.113.7', (text) => when(isIPv4(text), text)],
@@ -122,7 +122,15 @@ function readGiven(env) {
   return given;
 }
 
-/** The settings that these environment variables give. Every mistake in them is reported at once. */
+export const describeSettings = () =>
+  Object.entries(SETTINGS)
+    .map(([name, [expectation]]) => `  ${name.padEnd(22)}${expectation}`)
+    .join('\n');
+
+/**
+ * The settings that these environment variables give. Every mistake in them is reported at once.
+ * `databaseUrl` and `janus` are undefined where the launcher is to start its own.
+ */
 export function readSettings(env) {
   const given = readGiven(env);
   const folder = (text) => path.resolve(text.replace(/^~(?=\/|$)/, homedir));
@@ -141,12 +149,12 @@ export function readSettings(env) {
     logLevel: given.LOG_LEVEL ?? 'info',
     dataDir,
     uploadsDir: folder(given.UPLOADS_DIR ?? path.join(dataDir, 'uploads')),
-    distDir: path.join(PACKAGE_DIR, 'dist'),
+    distDir: inPackage('dist'),
     databaseUrl: given.DATABASE_URL,
     sharedDatabase: 'DATABASE_URL' in given,
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM ?? `Virtual Classroom <no-reply@${new URL(publicUrl).hostname}>`,
-    janus: (given.JANUS_URLS ?? []).map((url) => ({ url, secret: given.JANUS_SECRET })),
+    janus: given.JANUS_URLS?.map((url) => ({ url, secret: given.JANUS_SECRET })),
     mediaPublicIp: given.MEDIA_PUBLIC_IP,
     mediaPorts: given.MEDIA_PORTS ?? [20000, 29999],
     turn: given.TURN_URLS ? { urls: given.TURN_URLS, secret: given.TURN_SECRET } : null,

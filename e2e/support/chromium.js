@@ -1,7 +1,7 @@
 import { findProgram } from '../../launcher/programs.js';
 
 export const findChromium = () =>
-  ['chromium', 'chromium-browser', 'google-chrome'].map(findProgram).find(Boolean);
+  ['chromium', 'chromium-browser', 'google-chrome'].map((name) => findProgram(name)).find(Boolean);
 
 /**
  * Chromium with a made-up camera and screen, and a microphone that beeps or plays `audioFile`, a
