@@ -2,6 +2,8 @@ import { spawnSync } from 'node:child_process';
 
 import { SetupProblem } from '../launcher/problem.js';
 import { isRoot, runVisibly } from '../launcher/programs.js';
+import { setUp } from '../launcher/setUp.js';
+import { TEST_TOOLS } from './tools.js';
 
 // Janus sends no media over `lo`, so the namespace gets a second link that leads nowhere.
 const SET_UP_AND_RUN = `set -e
@@ -14,11 +16,12 @@ const SET_UP_AND_RUN = `set -e
 exec "$@"`;
 
 /**
- * Runs this script again in a network namespace that is connected to nothing, and exits with its
- * result. It returns only inside, where no media or load can reach a real network.
+ * Installs what tests need, runs this script again in a network namespace that is connected to
+ * nothing, and exits with its result. It returns only inside, where no media or load can get out.
  */
 export async function continueInIsolation() {
   if (process.env.CLASSROOM_ISOLATED) return;
+  await setUp({ required: TEST_TOOLS });
   const asUser = isRoot() ? [] : ['--map-current-user', '--keep-caps'];
   const options = ['--net', ...asUser, 'sh', '-c', SET_UP_AND_RUN, 'sh'];
 
