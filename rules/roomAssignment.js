@@ -1,9 +1,11 @@
-/** A shuffled copy. `random` gives numbers from 0 up to 1. */
-export const shuffled = (items, random) =>
-  items
-    .map((item) => ({ item, rank: random() }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ item }) => item);
+/** A room index for each user id, at random and evenly. */
+export const dealEvenly = (userIds, roomCount, random = Math.random) =>
+  Object.fromEntries(
+    userIds
+      .map((userId) => ({ userId, draw: random() }))
+      .sort((a, b) => a.draw - b.draw)
+      .map(({ userId }, turn) => [userId, turn % roomCount]),
+  );
 
 /** The index of the room for each of `count` people who take, in turn, the smallest of `sizes`. */
 export function smallestRooms(sizes, count) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { openRooms } from '../simulation/breakouts.js';
 import { eventually } from './waiting.js';
 
 /** The round and rooms as this person's device would load them now. */
@@ -14,4 +15,14 @@ export function untilOffline(staff, person) {
     const { people } = await staff.snapshot();
     assert.ok(people.every(({ userId }) => userId !== person.id));
   });
+}
+
+/** A live class with a TA in the main room, Ada in Room 1 and Ben in Room 2. */
+export async function classInRooms(school, plan) {
+  const live = await school.openClass({ students: ['Ada', 'Ben'] });
+  const [ada, ben] = live.students;
+  const assistant = await school.appoint(live, 'Tariq', 'ta');
+  await assistant.enter(live.session.id);
+  const rooms = await openRooms(live.instructor, [[ada], [ben]], plan);
+  return { ...live, assistant, ada, ben, rooms };
 }

@@ -33,7 +33,8 @@ export default {
   async snapshot({ classroom, seat }, services) {
     const live = liveRoomsOf(classroom, services);
     await live.settled();
-    return { breakouts: isStaff(seat.role) ? staffUpdate(live) : memberUpdate(live, seat.roomId) };
+    const update = isStaff(seat.role) ? staffUpdate(live) : memberUpdate(live, seat.roomId);
+    return { breakouts: { ...update, hasHadRooms: live.hasHadRooms } };
   },
 
   start(services) {

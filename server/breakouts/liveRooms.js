@@ -16,6 +16,7 @@ const SHOWN_ON_CARDS = ['status', 'roomId', 'connected', 'displayName', 'role'];
  * is null.
  */
 export class LiveRooms {
+  hasHadRooms = false;
   round = null;
   rooms = new Map();
   chatLines = new Map();
@@ -73,9 +74,9 @@ export class LiveRooms {
     return isNewer;
   }
 
-  #adopt({ round, rooms, chatLines }) {
+  #adopt({ hasHadRooms, round, rooms, chatLines }) {
     const before = { round: this.round, rooms: this.rooms };
-    Object.assign(this, { round, rooms });
+    Object.assign(this, { hasHadRooms, round, rooms });
     this.#loaded = true;
     if (round?.id !== before.round?.id) this.chatLines.clear();
 

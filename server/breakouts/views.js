@@ -4,7 +4,7 @@ const CHAT_LINE_LENGTH = 120;
 
 /** The round under way, or null, with its rooms and their latest chat messages by room id. */
 export async function readRound(db, sessionId) {
-  const rows = await db.rows(
+  const everyRound = await db.rows(
     `select room.id, room.name, position, round_id, method, opened_at, timer_ends_at, closes_at,
        help_asked_at, asker.display_name as asker, help_taken_by, taker.display_name as taker,
        (select json_build_object('id', chat.id, 'name', display_name, 'body', body)
@@ -12,13 +12,15 @@ export async function readRound(db, sessionId) {
         where coalesce(chat.room_id, chat.session_id) = room.id
         order by chat.id desc limit 1) as chat_line
      from breakout_rounds round
-     join breakout_rooms room on round_id = round.id
+     left join breakout_rooms room on round_id = round.id and closed_at is null
      left join users asker on asker.id = help_asked_by
      left join users taker on taker.id = help_taken_by
-     where round.session_id = $1 and closed_at is null order by position`,
+     where round.session_id = $1 order by position`,
     [sessionId],
   );
+  const rows = everyRound.filter((row) => row.id);
   return {
+    hasHadRooms: everyRound.length > 0,
     round: rows.length > 0 ? roundView(rows[0]) : null,
     rooms: new Map(rows.map((row) => [row.id, roomView(row)])),
     chatLines: new Map(rows.map((row) => [row.id, row.chatLine])),
