@@ -1,3 +1,5 @@
+import '@/services/platformSetup';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';

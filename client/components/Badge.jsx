@@ -15,7 +15,7 @@ export function Badge({ label, icon, tone = 'neutral', style }) {
   return (
     <Row gap="tight" style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }, style]}>
       {icon && <Icon name={icon} size={12} color="onFill" />}
-      <Text variant="caption" color="onFill">
+      <Text variant="caption" color="onFill" style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -27,5 +27,11 @@ export function RoleBadge({ role, style }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingVertical: 2, paddingHorizontal: SPACE.small, borderRadius: RADIUS.badge },
+  label: { flexShrink: 1 },
+  badge: {
+    maxWidth: '100%',
+    paddingVertical: 2,
+    paddingHorizontal: SPACE.small,
+    borderRadius: RADIUS.badge,
+  },
 });

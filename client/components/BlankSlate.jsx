@@ -13,7 +13,7 @@ export function BlankSlate({ icon, title, detail, children }) {
       <Text variant="cardTitle" centered>
         {title}
       </Text>
-      {detail && <Text centered>{detail}</Text>}
+      {Boolean(detail) && <Text centered>{detail}</Text>}
       {children}
     </Stack>
   );

@@ -1,7 +1,8 @@
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { AboveSheets } from '@/components/AboveSheets';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
@@ -21,7 +22,7 @@ function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', danger
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => answer(false)}
     >
-      <View style={styles.scrim}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
         <Stack style={styles.dialog}>
           <Icon
             name={danger ? 'alert-circle' : 'help-circle'}
@@ -50,7 +51,7 @@ function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', danger
             />
           </Row>
         </Stack>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
@@ -72,19 +73,16 @@ export function FeedbackHost() {
   return (
     <>
       {question && <Question {...question} />}
-      <Toast config={TOASTS} topOffset={top + SPACE.medium} />
+      <AboveSheets>
+        <Toast config={TOASTS} topOffset={top + SPACE.medium} />
+      </AboveSheets>
     </>
   );
 }
 
 const useStyles = themed((colors) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACE.gutter,
-    backgroundColor: colors.scrim,
-  },
+  scrim: { backgroundColor: colors.scrim },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.gutter },
   dialog: {
     width: '100%',
     maxWidth: 400,
@@ -95,5 +93,6 @@ const useStyles = themed((colors) => ({
   },
   icon: { alignSelf: 'center' },
   half: { flex: 1, paddingHorizontal: SPACE.small },
-  toast: { width: '90%', maxWidth: 420, ...SHADOW.dialog },
+  // Taps pass through to the controls that it covers.
+  toast: { width: '90%', maxWidth: 420, pointerEvents: 'none', ...SHADOW.dialog },
 }));

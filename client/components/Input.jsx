@@ -1,4 +1,4 @@
-import { useField } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import { TextInput } from 'react-native';
 
 import { Stack } from '@/components/Stack';
@@ -48,14 +48,21 @@ export function Input({ label, hideLabel, hint, error, grow, style, ...props }) 
   );
 }
 
-/** An Input bound to the field `name` of the form around it. */
-export function TextField({ name, ...props }) {
+/** An Input bound to the field `name` of the form around it. With `submits`, Enter sends it. */
+export function TextField({ name, submits, ...props }) {
+  const { isSubmitting, submitForm } = useFormikContext();
   const [field, { touched, error }, { setValue }] = useField(name);
   return (
     <Input
       value={String(field.value ?? '')}
       onChangeText={(text) => setValue(text)}
-      error={touched ? error : undefined}
+      // Text that the schema reads as a list has a list of errors.
+      error={touched ? [error].flat().find(Boolean) : undefined}
+      {...(submits && {
+        enterKeyHint: 'go',
+        blurOnSubmit: false,
+        onSubmitEditing: () => isSubmitting || submitForm(),
+      })}
       {...props}
     />
   );

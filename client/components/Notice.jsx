@@ -20,7 +20,7 @@ export function Notice({ message, detail, tone = 'notice', icon, action, style, 
   const styles = useStyles();
   const { color } = TONES[tone];
   return (
-    <Row style={[styles.banner, styles[tone], style]}>
+    <Row wrap style={[styles.banner, styles[tone], style]}>
       <Icon name={icon ?? TONES[tone].icon} color={color} />
       <View style={styles.words}>
         <Text role="alert" aria-live="polite" variant="label" color={color}>
@@ -41,6 +41,8 @@ export function Notice({ message, detail, tone = 'notice', icon, action, style, 
 const useStyles = themed((colors) => ({
   banner: {
     minHeight: TARGET,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     paddingVertical: SPACE.tight,
     paddingLeft: SPACE.medium,
     paddingRight: SPACE.tight,
@@ -49,5 +51,6 @@ const useStyles = themed((colors) => ({
   },
   notice: { backgroundColor: colors.notice, borderLeftColor: colors.title },
   danger: { backgroundColor: colors.dangerGround, borderLeftColor: colors.danger },
-  words: { flex: 1, paddingVertical: SPACE.tight },
+  // With less room than this, the buttons move to a line of their own.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: SPACE.tight },
 }));

@@ -20,7 +20,7 @@ export function Toggle({ label, hint, value, onChange, disabled }) {
     >
       <Stack gap="tight" grow>
         <Text variant="strong">{label}</Text>
-        {hint && (
+        {Boolean(hint) && (
           <Text variant="secondary" color="muted">
             {hint}
           </Text>

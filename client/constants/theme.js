@@ -1,3 +1,5 @@
+import { fontStack } from '@/constants/fontStack';
+
 /** The same in light and dark: fills that carry white text, and what stands on the stage. */
 const fixed = {
   action: '#F5B764',
@@ -81,10 +83,10 @@ export const PERSON_FILLS = [
 ];
 
 export const FONTS = {
-  light: 'Fredoka_300Light',
-  regular: 'Fredoka_400Regular',
-  medium: 'Fredoka_500Medium',
-  bold: 'Fredoka_700Bold',
+  light: fontStack('Fredoka_300Light'),
+  regular: fontStack('Fredoka_400Regular'),
+  medium: fontStack('Fredoka_500Medium'),
+  bold: fontStack('Fredoka_700Bold'),
 };
 
 export const TYPE = {

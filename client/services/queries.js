@@ -8,6 +8,13 @@ import { CLASS_EVENTS } from '#rules/classroom.js';
 /** Fetches again whatever is on screen, and the rest when it next shows. */
 export const refreshResources = () => queryClient.invalidateQueries();
 
+/** For a form's request, whose failure the form shows: refreshes resources once it succeeds. */
+export async function thenRefresh(request) {
+  const answer = await request;
+  refreshResources();
+  return answer;
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Offline, a request fails and says so, instead of waiting in silence.
@@ -22,5 +29,14 @@ export const queryClient = new QueryClient({
   mutationCache: new MutationCache({ onSuccess: () => void refreshResources() }),
 });
 
+// A lecture hall that joins by code at once must not cost its teacher a request per student.
+const GATHER_MS = 250;
+let gathering = null;
+
 listen('connect', refreshResources);
-listen(CLASS_EVENTS.courseChanged, refreshResources);
+listen(CLASS_EVENTS.courseChanged, () => {
+  gathering ??= setTimeout(() => {
+    gathering = null;
+    refreshResources();
+  }, GATHER_MS);
+});

@@ -1,0 +1,49 @@
+import { PALETTES } from '@/constants/theme';
+import { useAccount } from '@/stores/account';
+
+const { onFill, brandFill } = PALETTES.light;
+
+// The focus ring has two tones, so that it shows on cards, on the bars and on the stage alike.
+const PAGE_STYLES = `
+  :root { color-scheme: light dark; }
+  :focus-visible {
+    outline: 2px solid ${onFill};
+    box-shadow: 0 0 0 4px ${brandFill} !important;
+  }
+  input:focus-visible, textarea:focus-visible {
+    outline-width: 1px;
+    box-shadow: 0 0 0 3px ${brandFill} !important;
+  }`;
+
+const PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab', 'menuitem'];
+const ARROW_STEPS = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
+
+function neighbouringRadio(radio, step) {
+  const group = radio.closest('[role=radiogroup]') ?? radio.parentElement;
+  const radios = [...group.querySelectorAll('[role=radio]:not([aria-disabled=true])')];
+  return radios.at((radios.indexOf(radio) + step) % radios.length);
+}
+
+/** react-native-web gives these roles Enter alone, where people expect Space and the arrows. */
+function controlChosenBy({ key, target, repeat, altKey, metaKey }) {
+  const role = target.getAttribute?.('role');
+  if (repeat || altKey || metaKey) return null;
+  if (key === ' ' && PRESSED_BY_SPACE.includes(role)) return target;
+  if (key in ARROW_STEPS && role === 'radio') return neighbouringRadio(target, ARROW_STEPS[key]);
+  return null;
+}
+
+document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLES }));
+
+document.addEventListener('keydown', (event) => {
+  const control = controlChosenBy(event);
+  if (!control) return;
+  event.preventDefault();
+  control.focus();
+  control.click();
+});
+
+// Every tab follows one account, so signing out leaves none open on a shared computer.
+window.addEventListener('storage', ({ key }) => {
+  if (key === useAccount.persist.getOptions().name) useAccount.persist.rehydrate();
+});
