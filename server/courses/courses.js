@@ -13,7 +13,7 @@ import { isStaff } from '#rules/permissions.js';
 
 import { conflict, notAllowed, notFound } from '../core/errors.js';
 import { route } from '../core/operations.js';
-import { announceCourse } from './announce.js';
+import { announceCourse, announceMember } from './announce.js';
 
 const randomJoinCode = () =>
   Array.from(
@@ -62,6 +62,18 @@ async function insertCourse(db, { title, term }, ownerId, now) {
   return created?.courseId ?? insertCourse(db, { title, term }, ownerId, now);
 }
 
+/** Does nothing for someone who is a member already, or was removed. */
+async function enrolStudent(tx, services, courseId, userId) {
+  const added = await tx.row(
+    `insert into memberships (course_id, user_id, role, added_at)
+     values ($1, $2, 'student', $3) on conflict do nothing returning user_id`,
+    [courseId, userId, services.clock.now()],
+  );
+  if (!added) return;
+  await services.runHooks('member:changed', tx, { courseId, userId });
+  announceMember(tx, services, courseId, userId);
+}
+
 export const courseRoutes = [
   route('GET /courses', {
     capability: 'readAccount',
@@ -85,17 +97,13 @@ export const courseRoutes = [
     schema: joinCourseSchema,
     rate: RATES.joinCourse,
     async handler({ input, actor }, services) {
-      const { db, clock } = services;
+      const { db } = services;
       const course = await db.row('select id, archived from courses where join_code = $1', [
         input.joinCode,
       ]);
       if (!course) throw notFound('No course has that code. Check it and try again.', 'joinCode');
       refuseIfArchived(course);
-      await db.row(
-        `insert into memberships (course_id, user_id, role, added_at)
-         values ($1, $2, 'student', $3) on conflict do nothing`,
-        [course.id, actor.userId, clock.now()],
-      );
+      await db.transaction((tx) => enrolStudent(tx, services, course.id, actor.userId));
       const joined = await showCourse(services, actor.userId, course.id);
       if (joined) return joined;
       throw notAllowed('removed', 'You were removed from this course. Ask for a new invitation.');

@@ -5,7 +5,7 @@ import { isStaff, ROLE_LABELS } from '#rules/permissions.js';
 
 import { forbidden, invalid, notFound } from '../core/errors.js';
 import { route } from '../core/operations.js';
-import { announceCourse } from './announce.js';
+import { announceMember } from './announce.js';
 import { refuseIfArchived } from './courses.js';
 
 /** Turns the invitations to a verified user's address into memberships. */
@@ -21,7 +21,7 @@ export async function acceptInvitations(tx, { user }, services) {
   );
   for (const { courseId } of joined) {
     await services.runHooks('member:changed', tx, { courseId, userId: user.id });
-    announceCourse(tx, services, courseId);
+    announceMember(tx, services, courseId, user.id);
   }
 }
 
@@ -38,7 +38,7 @@ function changeMember(services, { courseId, userId, role = null }, removedAt = n
     if (member.owner)
       throw forbidden("The course's owner cannot be removed or given another role.");
     await services.runHooks('member:changed', tx, { courseId, userId });
-    announceCourse(tx, services, courseId, userId);
+    announceMember(tx, services, courseId, userId);
   });
 }
 
