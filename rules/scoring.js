@@ -1,0 +1,36 @@
+import { isChoice } from './activities.js';
+
+export const roundPoints = (points) => Math.round(Number((points * 100).toFixed(6))) / 100;
+
+export const sumPoints = (list) =>
+  roundPoints(list.reduce((sum, points) => sum + (points ?? 0), 0));
+
+/** What an answer to a choice question earns, unrounded. */
+export function choiceScore({ correct, points }, answer) {
+  const picks = [...new Set([answer ?? []].flat())];
+  const right = picks.filter((pick) => correct.includes(pick)).length;
+  const wrong = picks.length - right;
+  return right > wrong ? (points * (right - wrong)) / correct.length : 0;
+}
+
+/** The text and file questions that staff give points for. A blank answer earns 0 by itself. */
+export const questionsToMark = (questions, answers) =>
+  questions.filter(
+    (question) => !isChoice(question) && question.points > 0 && question.id in answers,
+  );
+
+/** The `autoScore`, `manualScore` and `state` of submitted answers. Only sums are rounded. */
+export function scoreSubmission({ type, questions }, { answers, marks, late, reviewed }) {
+  const earned = questions.filter(isChoice).map((each) => choiceScore(each, answers[each.id]));
+  const given = questionsToMark(questions, answers).map((question) => marks[question.id]);
+  const complete = type !== 'poll' && !given.includes(undefined) && (reviewed || !late);
+  return {
+    autoScore: sumPoints(earned),
+    manualScore: given.some((points) => points !== undefined) ? sumPoints(given) : null,
+    state: complete ? 'graded' : 'submitted',
+  };
+}
+
+/** A submission's points, or null until it is graded. */
+export const gradeOf = ({ state, autoScore, manualScore }) =>
+  state === 'graded' ? sumPoints([autoScore, manualScore]) : null;
