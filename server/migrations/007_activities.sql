@@ -40,6 +40,8 @@ create table submissions (
   state text not null default 'in_progress' check (state in ('in_progress', 'submitted', 'graded')),
   -- By question id.
   answers jsonb not null default '{}',
+  -- Goes up whenever the answers are written, so that a stale copy can be told from a fresh one.
+  revision int not null default 0,
   started_at timestamptz not null,
   -- The last answer change that the server saw.
   changed_at timestamptz,
@@ -52,6 +54,8 @@ create table submissions (
   automatic boolean not null default false,
   -- Late answers get no grade until staff have reviewed them.
   late boolean not null default false,
+  -- Some version was flagged, whether or not it is the one that counts.
+  flagged boolean not null default false,
   -- Staff have given points or accepted a version.
   reviewed boolean not null default false,
   auto_score numeric not null default 0,
@@ -74,7 +78,8 @@ create table submission_versions (
   -- Why it did not count by itself. Null when it was on time.
   flag text check (flag in ('late', 'outdated', 'repeated', 'after_grading'))
 );
-create index on submission_versions (submission_id);
+-- The same answers sent again are the same version.
+create unique index on submission_versions (submission_id, md5(answers::text));
 
 -- Uploads given as answers, which those who grade the activity may open.
 create table answer_files (
@@ -82,6 +87,16 @@ create table answer_files (
   activity_id uuid not null references activities,
   primary key (upload_id, activity_id)
 );
+
+-- The work of those who are still students. The submission's columns are null until it starts.
+create view student_work as
+  select activity_id, user_id, submissions.id, submissions.state, answers, started_at, submitted_at,
+    received_at, automatic, late, flagged, reviewed, auto_score, manual_score
+  from assignments
+  join activities on activities.id = activity_id
+  join memberships using (course_id, user_id)
+  left join submissions using (activity_id, user_id)
+  where role = 'student' and removed_at is null;
 
 create view grades as
   select activity_id, user_id, auto_score + coalesce(manual_score, 0) as points,
