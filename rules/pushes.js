@@ -1,0 +1,74 @@
+import * as yup from 'yup';
+
+import { aboutSession, id, paragraph, wholeNumber } from './fields.js';
+import { fileUrlField } from './files.js';
+import { LIMITS } from './limits.js';
+
+export const PUSH_EVENTS = {
+  // Sent by staff, and then by the server to each recipient.
+  push: 'breakout:broadcast',
+  // Sent by a recipient's device.
+  acknowledge: 'push:acknowledge',
+  // Sent by the server: a push again, to someone connected who has not acknowledged it.
+  reminder: 'push:reminder',
+  // Sent by the server to staff: pushes, each with those of its `rooms` whose receipts changed.
+  receipts: 'push:receipts',
+};
+
+export const PUSH_LIMITS = {
+  bodyLength: 2000,
+  perClass: 1000,
+  /** How many of those missing a room's live receipt names. The rest are a request away. */
+  namedMissing: 3,
+  rate: { points: 60, seconds: 30 },
+};
+
+export const pushId = () => wholeNumber('A push id', 1, Number.MAX_SAFE_INTEGER).required();
+
+const CHOOSE_ROOMS = 'Choose at least one room.';
+
+const content = {
+  roomIds: yup
+    .array(id())
+    .min(1, CHOOSE_ROOMS)
+    .max(LIMITS.maxRooms, `Choose at most ${LIMITS.maxRooms} rooms.`)
+    .required(CHOOSE_ROOMS),
+  fileUrl: fileUrlField().nullable(),
+  body: paragraph('A message', PUSH_LIMITS.bodyLength)
+    .default('')
+    .when('fileUrl', ([fileUrl], body) =>
+      fileUrl ? body : body.required('Type a message or attach a file.'),
+    ),
+};
+
+export const pushContentSchema = yup.object(content);
+
+/** `clientId` makes a retried send the same push. */
+export const pushSchema = aboutSession({ clientId: id(), ...content });
+
+export const acknowledgementSchema = aboutSession({
+  pushIds: yup.array(pushId()).max(PUSH_LIMITS.perClass).required(),
+});
+
+/** A push that staff may already know, brought up to date by one from a `receipts` event. */
+export function withReceipts(known, update) {
+  const rooms = new Map([...(known?.rooms ?? []), ...update.rooms].map((room) => [room.id, room]));
+  return { ...update, rooms: [...rooms.values()] };
+}
+
+/** One receipt for all of these rooms' receipts, each `{ total, delivered, missing }`. */
+export const combineReceipts = (rooms) => ({
+  total: rooms.reduce((sum, room) => sum + room.total, 0),
+  delivered: rooms.reduce((sum, room) => sum + room.delivered, 0),
+  missing: rooms.flatMap((room) => room.missing).slice(0, PUSH_LIMITS.namedMissing),
+});
+
+export const deliveredText = ({ total, delivered }) =>
+  total === 0 ? 'Nobody has been there to get it' : `Delivered ${delivered} of ${total}`;
+
+/** "Missing: Ada, Ben, Cy and 2 more", or null when nobody is. */
+export function missingText({ total, delivered, missing }) {
+  if (missing.length === 0) return null;
+  const unnamed = total - delivered - missing.length;
+  return `Missing: ${missing.join(', ')}${unnamed > 0 ? ` and ${unnamed} more` : ''}`;
+}
