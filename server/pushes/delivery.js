@@ -1,3 +1,5 @@
+import { subSeconds } from 'date-fns';
+
 import { PUSH_EVENTS } from '#rules/pushes.js';
 
 import { channels } from '../core/channels.js';
@@ -5,6 +7,7 @@ import { announceReceipts } from './receiptFeed.js';
 import { PUSHES_SQL, pushView } from './views.js';
 
 const SENT = 'push:sent';
+const SECONDS_TO_ACKNOWLEDGE = 3;
 
 /** Goes by person, not by room: a socket can be in a room's channel just after its seat has left. */
 function emitToPeople(io, eventName, push, userIds) {
@@ -25,13 +28,13 @@ export const relayPushes = ({ bus, io }) =>
  * Sends again what connected people have not acknowledged. A sibling server may have died before
  * announcing a push, or the database been down when the acknowledgement came.
  */
-export async function remindRecipients({ db, io }, classroom) {
+export async function remindRecipients({ db, io, clock }, classroom) {
   const owed = await db.rows(
     `select push.*, user_ids from (${PUSHES_SQL}) as push
      join lateral (select json_agg(user_id) as user_ids from push_recipients
                    where push_id = push.id and delivered_at is null) as owed on user_ids is not null
-     where session_id = $1 order by push.id`,
-    [classroom.id],
+     where session_id = $1 and sent_at < $2 order by push.id`,
+    [classroom.id, subSeconds(clock.now(), SECONDS_TO_ACKNOWLEDGE)],
   );
   for (const push of owed) emitToPeople(io, PUSH_EVENTS.reminder, pushView(push), push.userIds);
 }
