@@ -63,12 +63,39 @@ export const combineReceipts = (rooms) => ({
   missing: rooms.flatMap((room) => room.missing).slice(0, PUSH_LIMITS.namedMissing),
 });
 
+/** A push in one line. */
+export const summaryOf = ({ body, fileName }) =>
+  [fileName, body.replace(/\s+/g, ' ')].filter(Boolean).join(' · ');
+
+// Brackets are part of an address only in pairs.
+const ADDRESS = /https?:\/\/(?:[^\s<>()"”，。、（）]|\([^\s()]*\))+/gi;
+
+/** The web addresses in a message as `{ url, site }`, without the sentence's own punctuation. */
+export function linksIn(body) {
+  const addresses = (body.match(ADDRESS) ?? []).map((found) => found.replace(/[.,;:!?'’]+$/, ''));
+  return [...new Set(addresses)].flatMap((address) => {
+    try {
+      const { href, hostname } = new URL(address);
+      return { url: href, site: hostname };
+    } catch {
+      return [];
+    }
+  });
+}
+
 export const deliveredText = ({ total, delivered }) =>
-  total === 0 ? 'Nobody has been there to get it' : `Delivered ${delivered} of ${total}`;
+  total === 0 ? 'Nobody there to receive it' : `Delivered ${delivered} of ${total}`;
+
+const firstOf = (names, count) =>
+  names.join(', ') + (count > names.length ? ` and ${count - names.length} more` : '');
 
 /** "Missing: Ada, Ben, Cy and 2 more", or null when nobody is. */
-export function missingText({ total, delivered, missing }) {
-  if (missing.length === 0) return null;
-  const unnamed = total - delivered - missing.length;
-  return `Missing: ${missing.join(', ')}${unnamed > 0 ? ` and ${unnamed} more` : ''}`;
-}
+export const missingText = ({ total, delivered, missing }) =>
+  missing.length === 0 ? null : `Missing: ${firstOf(missing, total - delivered)}`;
+
+/** "Room 1, Room 3, Room 4 and 2 more" */
+export const roomsText = (rooms) =>
+  firstOf(
+    rooms.slice(0, 3).map((room) => room.name),
+    rooms.length,
+  );

@@ -1,4 +1,5 @@
 export const PUSHES = {
   uploads: '/uploads',
   inRoom: (sessionId, roomId) => `/sessions/${sessionId}/pushes?roomId=${roomId}`,
+  receipts: (sessionId, pushId) => `/sessions/${sessionId}/pushes/${pushId}/receipts`,
 };

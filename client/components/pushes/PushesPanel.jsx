@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { BlankSlate } from '@/components/BlankSlate';
+import { Button } from '@/components/Button';
+import { PushCard } from '@/components/pushes/PushCard';
+import { PushComposer } from '@/components/pushes/PushComposer';
+import { SPACE } from '@/constants/theme';
+import { useOpenRooms } from '@/stores/breakouts';
+import { openPanel, useCanInClass } from '@/stores/classroom';
+import { markPushesSeen, usePushes } from '@/stores/pushes';
+
+const openActivity = (activityId) => openPanel('activities', { activityId });
+
+const renderPush = ({ item }) => <PushCard push={item} onOpenActivity={openActivity} />;
+
+/** What staff have sent in this class, with receipts, or what this person has been sent. */
+export function PushesPanel() {
+  const pushes = usePushes((state) => state.pushes);
+  const roomsAreOpen = useOpenRooms().length > 0;
+  const maySend = useCanInClass('runClass');
+  const [composing, setComposing] = useState(false);
+  useEffect(() => {
+    markPushesSeen();
+    return markPushesSeen;
+  }, []);
+
+  return (
+    <>
+      {maySend && roomsAreOpen && (
+        <Button
+          label="New broadcast"
+          icon="add"
+          style={styles.compose}
+          onPress={() => setComposing(true)}
+        />
+      )}
+      <FlatList
+        tabIndex={0}
+        data={pushes}
+        renderItem={renderPush}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <BlankSlate
+            icon="megaphone-outline"
+            title="No broadcasts yet"
+            detail="What staff send to breakout rooms stays here."
+          />
+        }
+      />
+      {composing && <PushComposer onClose={() => setComposing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  compose: { marginHorizontal: SPACE.medium },
+  list: { gap: SPACE.medium, padding: SPACE.medium },
+});

@@ -1,0 +1,60 @@
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { RADIUS, SPACE, TARGET } from '@/constants/theme';
+import { themed } from '@/hooks/useTheme';
+import { roomsText } from '#rules/pushes.js';
+
+// Half a row shows that there are more.
+const VISIBLE_ROWS = 3.5;
+
+function choiceText(rooms, chosen) {
+  if (chosen.length === 0) return 'Choose rooms';
+  return chosen.length === rooms.length
+    ? `To all ${rooms.length} rooms`
+    : `To ${roomsText(chosen)}`;
+}
+
+/** Picks any of `rooms`. Chips sit in fixed cells, so that ticking one moves no other. */
+export function RoomChips({ rooms, chosen, onChange }) {
+  const styles = useStyles();
+  const toggle = (room) =>
+    onChange(chosen.includes(room) ? chosen.filter((other) => other !== room) : [...chosen, room]);
+  return (
+    <Stack role="group" aria-label="Rooms" gap="tight">
+      <Row gap="tight">
+        <Text variant="label" numberOfLines={2} style={styles.choice}>
+          {choiceText(rooms, chosen)}
+        </Text>
+        <Button compact kind="link" label="All" onPress={() => onChange(rooms)} />
+        <Button compact kind="link" label="None" onPress={() => onChange([])} />
+      </Row>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.well}
+        contentContainerStyle={styles.cells}
+      >
+        {rooms.map((room) => (
+          <View key={room.id} style={styles.cell}>
+            <Chip label={room.name} selected={chosen.includes(room)} onPress={() => toggle(room)} />
+          </View>
+        ))}
+      </ScrollView>
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  choice: { flex: 1 },
+  well: {
+    maxHeight: VISIBLE_ROWS * (TARGET + SPACE.small) + SPACE.tight,
+    borderRadius: RADIUS.header,
+    backgroundColor: colors.well,
+  },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', padding: 2 },
+  cell: { width: '33.33%', paddingVertical: SPACE.tight, paddingHorizontal: 2 },
+}));

@@ -1,0 +1,1 @@
+export const KIND_ICONS = { message: 'megaphone', file: 'document-attach', activity: 'clipboard' };
