@@ -1,0 +1,44 @@
+/** What a cell says when it holds no number. None of these is ever shown as 0. */
+const CELL_WORDS = {
+  not_assigned: 'Not assigned',
+  not_submitted: 'Not submitted',
+  not_graded: 'Not yet graded',
+  not_released: 'Not yet released',
+  answered: 'Answered',
+  not_enrolled: 'Not enrolled',
+};
+
+/** A cell as the screen and the CSV both show it: its number, or the words for its state. */
+export const cellValue = (cell) => CELL_WORDS[cell] ?? cell;
+
+export const pointsText = (points) => `${points || 'no'} ${points === 1 ? 'point' : 'points'}`;
+
+/**
+ * One student's cell for an activity. `work` is `{ submitted, points }`, or undefined when it was
+ * not assigned to them. With `releasedOnly`, nothing of a grade shows before its release.
+ */
+export function gradeCell({ type, state }, work, { releasedOnly }) {
+  if (!work) return 'not_assigned';
+  if (!work.submitted) return 'not_submitted';
+  if (type === 'poll') return 'answered';
+  if (releasedOnly && state !== 'released') return 'not_released';
+  return work.points ?? 'not_graded';
+}
+
+const hundredths = (points) => Math.round(points * 100);
+
+/**
+ * `{ total, possible }` for one student's `grades`, a cell per activity. Only assigned work is
+ * possible, and with `releasedOnly` only released work counts.
+ */
+export function totalsOf(activities, grades, { releasedOnly }) {
+  let total = 0;
+  let possible = 0;
+  activities.forEach(({ state, totalPoints }, index) => {
+    const cell = grades[index];
+    if (cell === 'not_assigned' || (releasedOnly && state !== 'released')) return;
+    possible += hundredths(totalPoints);
+    if (typeof cell === 'number') total += hundredths(cell);
+  });
+  return { total: total / 100, possible: possible / 100 };
+}
