@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { GradeTable } from '@/components/records/GradeTable';
+import { NoStudents } from '@/components/records/NoStudents';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/theme';
+import { useGradebookExport } from '@/hooks/useRecords';
+import { countOf } from '@/utils/wording';
+
+export function ClassGrades({ course, gradebook }) {
+  const { students, activities } = gradebook;
+  const exporting = useGradebookExport(course);
+  if (students.length === 0) return <NoStudents />;
+  return (
+    <Stack grow gap="small" style={styles.page}>
+      <Row>
+        <Text variant="label" style={styles.counts}>
+          {countOf(students.length, 'student')} ·{' '}
+          {countOf(activities.length, 'activity', 'activities')}
+        </Text>
+        <Button
+          compact
+          label="Export CSV"
+          icon="download-outline"
+          busy={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
+      </Row>
+      <GradeTable gradebook={gradebook} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.medium },
+  counts: { flex: 1 },
+});
