@@ -4,80 +4,73 @@ import { gradeCell, totalsOf } from '#rules/gradebook.js';
 
 import { route } from '../core/operations.js';
 import { countContributions, participationIn } from './participation.js';
-import { listStudents, onlyStudentOf } from './students.js';
+import { JOIN_STUDENTS, readableStudents, withFreshPlans } from './students.js';
 
-/** A Map of everyone whom the activity was assigned to. Lists cross the wire faster than rows. */
-async function readWork(db, activityId, onlyUserId) {
-  const { userIds, submitted, points } = await db.row(
-    `select json_agg(user_id::text) as user_ids, json_agg(state <> 'in_progress') as submitted,
-       json_agg(points) as points
-     from assignments left join submissions using (activity_id, user_id)
-     left join grades using (activity_id, user_id)
-     where activity_id = $1 and ($2::uuid is null or user_id = $2)`,
-    [activityId, onlyUserId],
-  );
-  return new Map(
-    userIds?.map((userId, index) => [
-      userId,
-      { submitted: submitted[index], points: points[index] },
-    ]),
-  );
-}
+// A list of places per activity is read several times faster than a row per cell.
+const perActivity = (source, otherLists = '') =>
+  `select activity_id, json_agg(place) as places ${otherLists} from ${source} ${JOIN_STUDENTS}
+   where activity_id = any($1) group by activity_id`;
 
-/** The launched activities, each with its `work`. */
-async function readActivities(db, actor) {
+const UNGRADED = `(select * from submissions where state = 'submitted') as ungraded`;
+
+/** How far a piece of work can have got. Each stage overrides the one before. */
+const STAGES = [
+  { submitted: false, sql: perActivity('assignments') },
+  { submitted: true, sql: perActivity(UNGRADED) },
+  { submitted: true, sql: perActivity('grades', ', json_agg(points) as points') },
+];
+
+/** The launched activities, each with the `work` of those students it was assigned to, by place. */
+async function readActivities(db, courseId, studentIds) {
   const activities = await db.rows(
     `select id, title, type, state, total_points from activities
      where course_id = $1 and state <> 'draft' order by launched_at, id`,
-    [actor.courseId],
+    [courseId],
   );
-  // One at a time, so that a large gradebook holds up neither the pool nor a live class's messages.
-  for (const activity of activities) {
-    activity.work = await readWork(db, activity.id, onlyStudentOf(actor));
+  const work = new Map(activities.map(({ id }) => [id, new Array(studentIds.length)]));
+  for (const { submitted, sql } of STAGES) {
+    const lists = await db.rows(sql, [[...work.keys()], studentIds]);
+    for (const { activityId, places, points } of lists) {
+      const column = work.get(activityId);
+      places.forEach((place, index) => (column[place] = { submitted, points: points?.[index] }));
+    }
   }
-  return activities;
+  return activities.map((activity) => ({ ...activity, work: work.get(activity.id) }));
 }
 
-/** The classes that have gone live, each with its `contributions`. */
-async function readSessions(db, actor) {
+/** The classes that have gone live, each with the students' `contributions`, by place. */
+async function readSessions(db, courseId, studentIds) {
   const sessions = await db.rows(
     `select * from sessions where course_id = $1 and state <> 'scheduled' order by starts_at, id`,
-    [actor.courseId],
+    [courseId],
   );
-  const contributions = await countContributions(db, sessions, onlyStudentOf(actor));
+  const contributions = await countContributions(db, sessions, studentIds);
   return sessions.map((session, index) => ({ ...session, contributions: contributions[index] }));
 }
 
-function participationCell(session, { userId, enrolledAt }) {
-  const counts = session.contributions.get(userId);
+function participationCell(session, counts, enrolledAt) {
   if (!counts && enrolledAfter(session, enrolledAt)) return 'not_enrolled';
   return participationIn(session, counts).score;
 }
 
 /** A student's `grades` and `participation` hold a cell per activity and per session, in order. */
 export async function readGradebook(db, actor) {
-  const [students, activities, sessions] = await Promise.all([
-    listStudents(db, actor),
-    readActivities(db, actor),
-    readSessions(db, actor),
+  const { ownOnly, students, studentIds } = await readableStudents(db, actor);
+  const [activities, sessions] = await Promise.all([
+    withFreshPlans(db, (tx) => readActivities(tx, actor.courseId, studentIds)),
+    withFreshPlans(db, (tx) => readSessions(tx, actor.courseId, studentIds)),
   ]);
-  const ownOnly = onlyStudentOf(actor) !== null;
   const sight = { releasedOnly: ownOnly };
   return {
     ownOnly,
     activities: activities.map(({ work, ...activity }) => activity),
     sessions: sessions.map(({ id, startsAt }) => ({ id, startsAt })),
-    students: students.map((student) => {
-      const { userId, name, email } = student;
-      const grades = activities.map((each) => gradeCell(each, each.work.get(userId), sight));
-      return {
-        userId,
-        name,
-        email,
-        grades,
-        ...totalsOf(activities, grades, sight),
-        participation: sessions.map((session) => participationCell(session, student)),
-      };
+    students: students.map(({ enrolledAt, ...student }, place) => {
+      const grades = activities.map((activity) => gradeCell(activity, activity.work[place], sight));
+      const participation = sessions.map((session) =>
+        participationCell(session, session.contributions[place], enrolledAt),
+      );
+      return { ...student, grades, ...totalsOf(activities, grades, sight), participation };
     }),
   };
 }
