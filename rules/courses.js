@@ -34,14 +34,27 @@ export const courseSchema = yup.object({
   title: title.required(TITLE_HINT),
   term: term.default(''),
 });
+export const courseSettingsSchema = courseSchema.shape({ taGrading: flag() });
 export const courseChangeSchema = yup.object({ title, term, archived: flag(), taGrading: flag() });
 
-export const roleField = yup.string().oneOf(ROLES, 'Choose a role.').required('Choose a role.');
-export const invitationSchema = yup.object({ email: emailAddress(), role: roleField });
+const role = yup.string().oneOf(ROLES, 'Choose a role.').required('Choose a role.');
+export const roleSchema = yup.object({ role });
+export const invitationSchema = yup.object({ email: emailAddress(), role });
+
+const splitLinks = (text) => text.replace(/[,;](?=\s|https:|$)/gi, ' ').match(/\S+/g) ?? [];
+
+/** Breakout links may also come as one pasted text. */
+const meetingLinks = meetingLinksSchema.shape({
+  breakoutUrls: meetingLinksSchema.fields.breakoutUrls.transform(onText(splitLinks)),
+});
 
 /** Without `startsAt` the class starts now. Without `meetingLinks` its video is managed. */
 export const sessionSchema = yup.object({
   startsAt: instant('Start').nullable().default(null),
   durationMin: wholeNumber('Duration', 1, LIMITS.sessionMinutes).required('Enter a duration.'),
-  meetingLinks: meetingLinksSchema.nullable().default(null),
+  meetingLinks: meetingLinks.nullable().default(null),
+});
+
+export const scheduledSessionSchema = sessionSchema.shape({
+  startsAt: instant('Start').required('Choose a date and time.'),
 });

@@ -11,7 +11,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Screens } from '@/app/Screens';
 import { SignInScreen } from '@/app/SignInScreen';
+import { VerifySheet } from '@/components/account/VerifySheet';
+import { FaultBoundary } from '@/components/FaultBoundary';
 import { FeedbackHost } from '@/components/FeedbackHost';
+import { useSubmissionQueue } from '@/hooks/useSubmissionQueue';
+import { refreshUser } from '@/services/account';
+import { clearFeedback } from '@/services/feedback';
 import { queryClient } from '@/services/queries';
 import { connectAs } from '@/services/socket';
 import { useAccount } from '@/stores/account';
@@ -20,13 +25,35 @@ const FONT_FILES = { Fredoka_300Light, Fredoka_400Regular, Fredoka_500Medium, Fr
 
 SplashScreen.preventAutoHideAsync();
 
+function clearTraces() {
+  queryClient.clear();
+  clearFeedback();
+}
+
+/** Stays mounted when a guest verifies and their token changes, so that their class goes on. */
+function SignedInApp() {
+  const token = useAccount((account) => account.token);
+  const verifying = useAccount((account) => account.verifying && !account.user?.verified);
+  useEffect(() => {
+    refreshUser();
+    return connectAs(token);
+  }, [token]);
+  useEffect(() => clearTraces, []);
+  useSubmissionQueue();
+  return (
+    <>
+      <Screens />
+      {verifying && <VerifySheet />}
+    </>
+  );
+}
+
 export function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const token = useAccount((account) => account.token);
+  const signedIn = useAccount((account) => Boolean(account.user?.named));
   const restored = useAccount((account) => account.restored);
   const ready = restored && (fontsLoaded || Boolean(fontError));
 
-  useEffect(() => (token ? connectAs(token) : undefined), [token]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -36,8 +63,10 @@ export function App() {
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="auto" />
-        {token ? <Screens /> : <SignInScreen />}
-        <FeedbackHost />
+        <FaultBoundary>
+          {signedIn ? <SignedInApp /> : <SignInScreen />}
+          <FeedbackHost />
+        </FaultBoundary>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

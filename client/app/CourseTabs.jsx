@@ -8,6 +8,7 @@ import { SessionsScreen } from '@/app/SessionsScreen';
 import { Icon } from '@/components/Icon';
 import { RADIUS, TYPE } from '@/constants/theme';
 import { CourseIdContext } from '@/contexts/courseId';
+import { useLeaveWhenRefused } from '@/hooks/useCourses';
 import { useColors } from '@/hooks/useTheme';
 
 const Tabs = createBottomTabNavigator();
@@ -22,6 +23,7 @@ const TABS = [
 export function CourseTabs({ route }) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  useLeaveWhenRefused(route.params.courseId);
   return (
     <CourseIdContext value={route.params.courseId}>
       <Tabs.Navigator

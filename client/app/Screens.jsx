@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, useState } from 'react';
 
 import { ActivityEditorScreen } from '@/app/ActivityEditorScreen';
 import { ActivityRunnerScreen } from '@/app/ActivityRunnerScreen';
@@ -11,21 +12,29 @@ import { CourseTabs } from '@/app/CourseTabs';
 import { GradingScreen } from '@/app/GradingScreen';
 import { LINKING } from '@/config/linking';
 import { useColors } from '@/hooks/useTheme';
+import { linkSource } from '@/services/appLinks';
 
 const Pages = createNativeStackNavigator();
+
+/** A link to another class reuses the open screen, which must then start afresh. */
+const afreshForEachClass = ({ route, children }) => (
+  <Fragment key={route.params.sessionId}>{children}</Fragment>
+);
 
 /** Every screen of someone who is signed in. */
 export function Screens() {
   const colors = useColors();
+  const [linking] = useState(() => ({ ...LINKING, ...linkSource() }));
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
   return (
-    <NavigationContainer linking={LINKING} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Pages.Navigator screenOptions={{ headerShown: false }}>
         <Pages.Screen name="Courses" component={CoursesScreen} />
         <Pages.Screen name="Course" component={CourseTabs} />
         <Pages.Screen
           name="Classroom"
           component={ClassroomScreen}
+          layout={afreshForEachClass}
           options={{ gestureEnabled: false }}
         />
         <Pages.Screen name="Attendance" component={AttendanceScreen} />

@@ -1,5 +1,35 @@
-import { Screen } from '@/components/Screen';
+import { NameForm } from '@/components/account/NameForm';
+import { ChosenServer, ServerForm } from '@/components/account/ServerForm';
+import { SignInFrame } from '@/components/account/SignInFrame';
+import { SignInSteps } from '@/components/account/SignInSteps';
+import { Button } from '@/components/Button';
+import { ASKS_FOR_SERVER } from '@/config/server';
+import { signOut } from '@/services/account';
+import { useAccount } from '@/stores/account';
 
 export function SignInScreen() {
-  return <Screen title="Sign in" icon="school" />;
+  const server = useAccount((account) => account.server);
+  const needsName = useAccount((account) => account.user !== null);
+
+  if (ASKS_FOR_SERVER && !server) {
+    return (
+      <SignInFrame title="Hello">
+        <ServerForm />
+      </SignInFrame>
+    );
+  }
+  if (needsName) {
+    return (
+      <SignInFrame title="Welcome">
+        <NameForm />
+        <Button kind="link" label="Use another account" onPress={signOut} />
+      </SignInFrame>
+    );
+  }
+  return (
+    <SignInFrame title="Sign in">
+      <SignInSteps offersGuest />
+      {ASKS_FOR_SERVER && <ChosenServer origin={server} />}
+    </SignInFrame>
+  );
 }

@@ -1,13 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
 import { Platform } from 'react-native';
 
 import { useBoxStyles } from '@/components/Input';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { serverNow } from '@/services/serverClock';
+import { nextFullHour } from '@/utils/time';
 import { whenText } from '@/utils/wording';
 
 /** Android has one dialog for the day and another for the time. */
@@ -35,7 +33,7 @@ export function DateTimeInput({ label, value, invalid, onChange }) {
   }
 
   function choose() {
-    const from = value ?? startOfHour(addHours(serverNow(), 1));
+    const from = value ?? nextFullHour();
     if (Platform.OS === 'ios') onChange(from);
     else askDayThenTime(from, onChange);
   }

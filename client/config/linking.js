@@ -1,6 +1,5 @@
 /** The address of each screen, in browsers and in links that open the phone app. */
 export const LINKING = {
-  prefixes: ['virtualclassroom://'],
   config: {
     path: 'app',
     initialRouteName: 'Courses',

@@ -82,6 +82,9 @@ export const PERSON_FILLS = [
   '#5B5F97',
 ];
 
+/** For the people in drawings. */
+export const SKIN_TONES = ['#F6D2B5', '#DDA57C', '#B0724A', '#7A4A2E'];
+
 export const FONTS = {
   light: fontStack('Fredoka_300Light'),
   regular: fontStack('Fredoka_400Regular'),
@@ -104,7 +107,15 @@ export const TYPE = {
 };
 
 export const SPACE = { tight: 4, small: 8, medium: 12, large: 16, gutter: 20, listEnd: 100 };
-export const RADIUS = { control: 8, badge: 10, header: 12, card: 15, sheet: 20, bar: 24 };
+export const RADIUS = {
+  control: 8,
+  badge: 10,
+  header: 12,
+  card: 15,
+  sheet: 20,
+  bar: 24,
+  signIn: 27,
+};
 export const SHADOW = {
   card: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' },
   header: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.1)' },

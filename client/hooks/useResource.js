@@ -11,3 +11,6 @@ export function useResource(path, options) {
 
 /** A mutation that refreshes resources when it succeeds and shows a toast when it fails. */
 export const useChange = (mutationFn, options) => useMutation({ mutationFn, ...options });
+
+/** The same without the toast, for a control that shows its own `error`. */
+export const useChangeInPlace = (mutationFn) => useChange(mutationFn, { onError: null });

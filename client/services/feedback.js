@@ -23,3 +23,9 @@ export const showToast = (title, detail) =>
 
 export const showFailure = (error) =>
   Toast.show({ type: 'error', text1: error.message, visibilityTime: 5000 });
+
+/** Takes down any question and toast, which may name what the next account must not see. */
+export function clearFeedback() {
+  useQuestion.getState().question?.answer(false);
+  Toast.hide();
+}

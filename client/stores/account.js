@@ -2,12 +2,22 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** Who is signed in on this device. `restored` turns true once storage has been read. */
+const SIGNED_OUT = {
+  token: null,
+  user: null,
+  /** The origin chosen on a phone whose build names none. */
+  server: null,
+  /** Turns true once storage has been read. */
+  restored: false,
+  verifying: false,
+};
+
+/** Who is signed in on this device. */
 export const useAccount = create(
-  persist(() => ({ token: null, user: null, restored: false, verifying: false }), {
+  persist(() => SIGNED_OUT, {
     name: 'account',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ token, user }) => ({ token, user }),
+    partialize: ({ token, user, server }) => ({ token, user, server }),
     onRehydrateStorage: () => () => useAccount.setState({ restored: true }),
   }),
 );
@@ -19,3 +29,4 @@ export const forgetSignIn = () => rememberSignIn({ token: null, user: null });
 
 /** Opens the "Verify now" sheet over whatever screen is showing. */
 export const startVerifying = () => useAccount.setState({ verifying: true });
+export const stopVerifying = () => useAccount.setState({ verifying: false });

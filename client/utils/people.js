@@ -13,3 +13,15 @@ export function initialsOf(name) {
 }
 
 export const byName = (a, b) => a.name.localeCompare(b.name, undefined, { numeric: true });
+
+const withoutAccents = (text) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** A test for text that holds every typed word, in any order, case or accents. */
+export function searchFor(typed) {
+  const words = withoutAccents(typed).match(/[^\s,]+/g) ?? [];
+  return (text) => words.every((word) => withoutAccents(text).includes(word));
+}

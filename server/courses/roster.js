@@ -1,4 +1,4 @@
-import { invitationSchema, roleField } from '#rules/courses.js';
+import { invitationSchema, roleSchema } from '#rules/courses.js';
 import { aboutCourse, id } from '#rules/fields.js';
 import { RATES } from '#rules/limits.js';
 import { isStaff, ROLE_LABELS } from '#rules/permissions.js';
@@ -125,7 +125,7 @@ export const rosterRoutes = [
 
   route('PATCH /courses/:courseId/members/:userId', {
     capability: 'manageCourse',
-    schema: aboutCourse({ userId: id(), role: roleField }),
+    schema: aboutCourse({ userId: id(), ...roleSchema.fields }),
     handler: ({ input }, services) => changeMember(services, input),
   }),
 

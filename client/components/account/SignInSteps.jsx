@@ -1,0 +1,90 @@
+import { useState } from 'react';
+
+import { CodeForm } from '@/components/account/CodeForm';
+import { Lead } from '@/components/account/Lead';
+import { Button } from '@/components/Button';
+import { EmailField, NameField } from '@/components/Fields';
+import { Form, SubmitButton } from '@/components/Form';
+import { FieldError } from '@/components/Input';
+import { usePasskeySignIn } from '@/hooks/usePasskeys';
+import { continueAsGuest, requestCode } from '@/services/account';
+import { supportsPasskeys } from '@/services/passkeys';
+import { codeRequestSchema, guestSchema } from '#rules/accounts.js';
+
+function PasskeySignIn() {
+  const { mutate, isPending, error } = usePasskeySignIn();
+  return (
+    <>
+      <Button
+        kind="quiet"
+        icon="finger-print"
+        label="Use a passkey"
+        busy={isPending}
+        onPress={() => mutate()}
+      />
+      <FieldError message={error?.message} />
+    </>
+  );
+}
+
+function GuestForm({ email, onBack }) {
+  return (
+    <Form
+      schema={guestSchema}
+      initialValues={{ displayName: '', email }}
+      onSubmit={continueAsGuest}
+    >
+      {({ values }) => (
+        <>
+          <Lead>Guests can watch and listen. Verify at any time to take part.</Lead>
+          <NameField autoFocus />
+          <EmailField />
+          <SubmitButton label="Continue as a guest" />
+          <Button kind="link" label="Sign in instead" onPress={() => onBack(values.email)} />
+        </>
+      )}
+    </Form>
+  );
+}
+
+/** From an e-mail address to its code, or by passkey. With `offersGuest` both can be skipped. */
+export function SignInSteps({ knownEmail = '', offersGuest }) {
+  const [{ step, email, delivery }, setProgress] = useState({ step: 'email', email: knownEmail });
+  const startOver = (typed) => setProgress({ step: 'email', email: typed });
+
+  const guestButton = (typed) =>
+    offersGuest && (
+      <Button
+        kind="link"
+        label="Continue as a guest"
+        onPress={() => setProgress({ step: 'guest', email: typed })}
+      />
+    );
+
+  async function sendCode(values) {
+    setProgress({ step: 'code', ...values, ...(await requestCode(values.email)) });
+  }
+
+  if (step === 'guest') return <GuestForm email={email} onBack={startOver} />;
+  if (step === 'code') {
+    return (
+      <>
+        <CodeForm email={email} delivery={delivery} onBack={() => startOver(email)} />
+        {guestButton(email)}
+      </>
+    );
+  }
+  return (
+    <Form schema={codeRequestSchema} initialValues={{ email }} onSubmit={sendCode}>
+      {({ values }) => (
+        <>
+          <Lead>We send you a one-time code. There is no password to remember.</Lead>
+          <EmailField />
+          <SubmitButton label="Send code" />
+          {supportsPasskeys() && <PasskeySignIn />}
+          {guestButton(values.email)}
+        </>
+      )}
+    </Form>
+  );
+}

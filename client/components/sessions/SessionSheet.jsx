@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { DateTimeField } from '@/components/DateTimeField';
+import { FormSheet } from '@/components/FormSheet';
+import { TextField } from '@/components/Input';
+import { MeetingLinkFields, typedLinks } from '@/components/sessions/MeetingLinkFields';
+import { createSession } from '@/services/courses';
+import { showToast } from '@/services/feedback';
+import { nextFullHour } from '@/utils/time';
+import { whenText } from '@/utils/wording';
+import { scheduledSessionSchema, sessionSchema } from '#rules/courses.js';
+
+const USUAL_MINUTES = 60;
+
+/** A new class starts out with the length and the kind of meeting of the course's `latest` one. */
+export function SessionSheet({ course, latest, startsNow, onClose }) {
+  const navigation = useNavigation();
+
+  async function save(details) {
+    const session = await createSession(course, details);
+    if (startsNow) navigation.navigate('Classroom', { sessionId: session.id });
+    else showToast('Class scheduled', whenText(session.startsAt));
+  }
+
+  return (
+    <FormSheet
+      title={startsNow ? 'Start a class now' : 'Schedule a class'}
+      submitLabel={startsNow ? 'Start class' : 'Schedule class'}
+      schema={startsNow ? sessionSchema : scheduledSessionSchema}
+      initialValues={{
+        startsAt: startsNow ? null : nextFullHour(),
+        durationMin: latest?.durationMin ?? USUAL_MINUTES,
+        meetingLinks: latest?.meetingKind === 'linked' ? typedLinks(course.meetingLinks) : null,
+      }}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      {!startsNow && <DateTimeField name="startsAt" label="Starts" />}
+      <TextField
+        submits
+        name="durationMin"
+        label="Duration in minutes"
+        hint="Attendance counts for this long. The class goes on until you end it."
+        inputMode="numeric"
+      />
+      <MeetingLinkFields remembered={course.meetingLinks} />
+    </FormSheet>
+  );
+}
