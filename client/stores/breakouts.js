@@ -1,8 +1,11 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
+import { discardPlan } from '@/stores/roomPlan';
+import { helpQueue } from '#rules/attention.js';
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
 
-const EMPTY = {
+const NO_ROUND = {
   /** `{ id, method, openedAt, timerEndsAt, closesAt }` while rooms are open. */
   round: null,
   /** By id. Staff have every room, with its `members`; others have those that they were put in. */
@@ -11,15 +14,19 @@ const EMPTY = {
   openRooms: [],
   /** For staff: those in no breakout room. */
   inMainRoom: [],
+  /** The rooms ticked on the monitor. */
+  selectedIds: [],
 };
+const EMPTY = { ...NO_ROUND, hasHadRooms: false };
 
 export const useBreakouts = create(() => EMPTY);
 
 /** Rooms that an update does not name keep their identity, so their cards are not redrawn. */
-function withUpdate(state, { round, rooms: changed, inMainRoom }) {
-  const known = round?.id === state.round?.id ? state : EMPTY;
+function withUpdate(state, { round, rooms: changed, inMainRoom, hasHadRooms }) {
+  const known = round?.id === state.round?.id ? state : NO_ROUND;
   const rooms = { ...known.rooms, ...Object.fromEntries(changed.map((room) => [room.id, room])) };
   return {
+    ...known,
     round: JSON.stringify(round) === JSON.stringify(known.round) ? known.round : round,
     rooms,
     openRooms: changed.every((room) => known.rooms[room.id])
@@ -28,10 +35,14 @@ function withUpdate(state, { round, rooms: changed, inMainRoom }) {
           .sort((a, b) => a.position - b.position)
           .map(({ id, name }) => ({ id, name })),
     inMainRoom: inMainRoom ?? known.inMainRoom,
+    hasHadRooms: Boolean(round || hasHadRooms || state.hasHadRooms),
   };
 }
 
 const set = useBreakouts.setState;
+
+// Whoever opened the rooms, the plan on this device is spent.
+useBreakouts.subscribe(({ round }, before) => round && !before.round && discardPlan());
 
 export const breakoutsSlice = {
   load: ({ breakouts }) => set((state) => (breakouts ? withUpdate(state, breakouts) : EMPTY)),
@@ -42,9 +53,25 @@ export const breakoutsSlice = {
         round?.id === roundId ? { round: { ...round, closesAt: deadline } } : {},
       ),
   },
-  reset: () => set(EMPTY),
+  reset() {
+    set(EMPTY);
+    discardPlan();
+  },
 };
 
 export const useOpenRooms = () => useBreakouts((state) => state.openRooms);
 export const useRound = () => useBreakouts((state) => state.round);
 export const useRoom = (roomId) => useBreakouts((state) => state.rooms[roomId]);
+
+export const useHelpQueue = () =>
+  useBreakouts(useShallow(({ rooms }) => helpQueue(Object.values(rooms))));
+
+export const useUnassigned = () =>
+  useBreakouts(useShallow(({ inMainRoom }) => inMainRoom.filter((person) => !person.staff)));
+
+export const selectRooms = (selectedIds) => set({ selectedIds });
+
+export const setRoomSelected = (roomId, selected) =>
+  set(({ selectedIds }) => ({
+    selectedIds: selected ? [...selectedIds, roomId] : selectedIds.filter((id) => id !== roomId),
+  }));

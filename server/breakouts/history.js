@@ -8,12 +8,13 @@ import { route } from '../core/operations.js';
 const readSession = (db, sessionId) => db.row(`${SESSION_SQL} where sessions.id = $1`, [sessionId]);
 
 export const historyRoutes = [
-  // Every room of the class so far for staff; for anyone else, those that they have been in.
+  // Latest round first: every room for staff; for anyone else, those that they have been in.
   route('GET /sessions/:sessionId/breakouts', {
     capability: 'reviewClass',
     schema: aboutSession(),
     handler: async ({ actor }, { db, settings }) => ({
       session: sessionView(await readSession(db, actor.sessionId), settings),
+      role: actor.role,
       rooms: await db.rows(
         `select room.id, room.session_id, round_id, opened_at, name, state,
            help_asked_at is not null as help_flag,
@@ -26,7 +27,7 @@ export const historyRoutes = [
          from breakout_rooms room join breakout_rounds round on round.id = round_id
          where room.session_id = $1
            and ($3 or room.id in (select room_id from room_visits where user_id = $2))
-         order by opened_at, position`,
+         order by opened_at desc, position`,
         [actor.sessionId, actor.userId, isStaff(actor.role)],
       ),
     }),

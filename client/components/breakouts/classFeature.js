@@ -1,3 +1,48 @@
-import { breakoutsSlice } from '@/stores/breakouts';
+import { BreakoutBanner } from '@/components/breakouts/BreakoutBanner';
+import { BreakoutsPanel } from '@/components/breakouts/BreakoutsPanel';
+import { NotesPanel } from '@/components/breakouts/ClassNotes';
+import { HelpQueue } from '@/components/breakouts/HelpQueue';
+import {
+  breakoutsSlice,
+  useBreakouts,
+  useHelpQueue,
+  useRound,
+  useUnassigned,
+} from '@/stores/breakouts';
 
-export default { slice: breakoutsSlice };
+const useUntakenCount = () => useHelpQueue().filter((room) => !room.help.takenBy).length;
+
+export default {
+  slice: breakoutsSlice,
+  Banner: BreakoutBanner,
+  panels: [
+    {
+      key: 'breakouts',
+      title: 'Breakout rooms',
+      label: 'Rooms',
+      icon: 'grid',
+      capability: 'runClass',
+      Component: BreakoutsPanel,
+      useBadge: () => useUntakenCount() + useUnassigned().filter(({ offline }) => !offline).length,
+      wide: true,
+      primary: true,
+    },
+    {
+      key: 'help',
+      title: 'Help requests',
+      label: 'Help',
+      icon: 'help-buoy',
+      capability: 'runClass',
+      Component: HelpQueue,
+      useOffered: () => Boolean(useRound()),
+    },
+    {
+      key: 'notes',
+      title: 'Class notes',
+      label: 'Notes',
+      icon: 'reader',
+      Component: NotesPanel,
+      useOffered: () => useBreakouts((state) => state.hasHadRooms),
+    },
+  ],
+};

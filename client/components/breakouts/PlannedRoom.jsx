@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import * as yup from 'yup';
+
+import { Capped } from '@/components/breakouts/Capped';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Form, SubmitButton } from '@/components/Form';
+import { IconButton } from '@/components/IconButton';
+import { TextField } from '@/components/Input';
+import { Sheet } from '@/components/Sheet';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { SPACE, TARGET } from '@/constants/theme';
+import { countOf } from '@/utils/wording';
+import { roomName } from '#rules/breakouts.js';
+
+function RenameSheet({ room, planner, onClose }) {
+  const taken = planner.rooms.filter(({ id }) => id !== room.id).map(({ name }) => name);
+  const schema = yup.object({ name: roomName().notOneOf(taken, 'Another room has that name.') });
+  function rename({ name }) {
+    planner.rename(room.id, name);
+    onClose();
+  }
+  return (
+    <Sheet title="Rename room" onClose={onClose}>
+      <Form schema={schema} initialValues={{ name: room.name }} onSubmit={rename}>
+        {({ submitForm }) => (
+          <>
+            <TextField
+              name="name"
+              label="Room name"
+              autoFocus
+              selectTextOnFocus
+              onSubmitEditing={submitForm}
+            />
+            <SubmitButton label="Save" />
+          </>
+        )}
+      </Form>
+    </Sheet>
+  );
+}
+
+/** One room of the preview, or the unassigned for a null `room.id`. */
+export function PlannedRoom({ room, planner }) {
+  const [renaming, setRenaming] = useState(false);
+  const { selectedIds, select } = planner;
+  const toggle = (userId) =>
+    select(
+      selectedIds.includes(userId)
+        ? selectedIds.filter((id) => id !== userId)
+        : [...selectedIds, userId],
+    );
+  return (
+    <Card role="group" aria-label={room.name} style={styles.card}>
+      <Row gap="tight" style={styles.heading}>
+        <Text variant="cardTitle" color="berry" style={styles.name}>
+          {room.name}
+        </Text>
+        {room.id !== null && (
+          <IconButton
+            label={`Rename ${room.name}`}
+            icon="create-outline"
+            color="muted"
+            onPress={() => setRenaming(true)}
+          />
+        )}
+        <Stack grow />
+        <Text variant="secondary" color="muted" style={styles.count}>
+          {countOf(room.members.length, 'student')}
+        </Text>
+      </Row>
+      {room.members.length > 0 && (
+        <Row wrap style={styles.people}>
+          <Capped people={room.members}>
+            {({ userId, name }) => (
+              <Chip
+                key={userId}
+                label={name}
+                selected={selectedIds.includes(userId)}
+                onPress={() => toggle(userId)}
+              />
+            )}
+          </Capped>
+        </Row>
+      )}
+      {renaming && <RenameSheet room={room} planner={planner} onClose={() => setRenaming(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    gap: SPACE.tight,
+    paddingVertical: SPACE.tight,
+    paddingHorizontal: SPACE.large,
+  },
+  heading: { minHeight: TARGET },
+  name: { flexShrink: 1 },
+  count: { flexShrink: 0 },
+  people: { paddingBottom: SPACE.medium },
+});

@@ -1,0 +1,4 @@
+export const BREAKOUTS = {
+  rooms: (sessionId) => `/sessions/${sessionId}/breakouts`,
+  options: (sessionId) => `/sessions/${sessionId}/breakouts/options`,
+};
