@@ -41,22 +41,11 @@ function Flag({ help, concern }) {
   );
 }
 
-function Visiting({ room: { id, name, members, watchers } }) {
+function Visiting({ room: { id, name } }) {
   const inside = useClassroom((state) => state.me?.roomId === id);
   const watching = useClassroom((state) => state.me?.lookingInRoomId === id);
-  const visitors = [
-    ...members
-      .filter(({ staff, offline }) => staff && !offline)
-      .map((each) => `${each.name} is here`),
-    ...watchers.map((each) => `${each.name} is looking in`),
-  ];
   return (
-    <Row>
-      <Stack grow>
-        <Text variant="caption" color="brand" numberOfLines={2}>
-          {visitors.join(', ')}
-        </Text>
-      </Stack>
+    <>
       <Button
         compact
         kind={watching ? 'confirm' : 'quiet'}
@@ -74,7 +63,7 @@ function Visiting({ room: { id, name, members, watchers } }) {
         aria-label={`${inside ? 'Leave' : 'Join'} ${name}`}
         onPress={() => joinRoom(inside ? null : id)}
       />
-    </Row>
+    </>
   );
 }
 
@@ -113,9 +102,13 @@ export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
       <CardLine icon="chatbubble-outline" color={chatLine ? 'text' : 'muted'}>
         {chatLine ? `${chatLine.name}: ${chatLine.body}` : 'No chat yet'}
       </CardLine>
-      <RoomProgress roomId={roomId} />
       <RoomReceipt roomId={roomId} />
-      <Visiting room={room} />
+      <Row>
+        <Stack grow>
+          <RoomProgress roomId={roomId} />
+        </Stack>
+        <Visiting room={room} />
+      </Row>
     </Card>
   );
 });

@@ -15,6 +15,11 @@ import { countOf } from '@/utils/wording';
 const FACES = 4;
 const NAMES = 12;
 
+const visitorsOf = ({ members, watchers }) => [
+  ...members.filter(({ staff, offline }) => staff && !offline).map(({ name }) => `${name} is here`),
+  ...watchers.map(({ name }) => `${name} is looking in`),
+];
+
 /** Who is in a room and how many hands are up. It opens the full list. */
 export function RoomPeople({ room, onPress }) {
   const styles = useStyles();
@@ -23,10 +28,11 @@ export function RoomPeople({ room, onPress }) {
     ({ people }) => students.filter(({ userId }) => people[userId]?.handRaisedAt).length,
   );
   const headcount = headcountOf(students);
-  const raised = hands > 0 ? `, ${countOf(hands, 'raised hand')}` : '';
+  const visitors = visitorsOf(room).join(', ');
+  const summary = [headcount, hands > 0 && countOf(hands, 'raised hand'), visitors].filter(Boolean);
   return (
     <Touchable
-      aria-label={`People in ${room.name}: ${headcount}${raised}`}
+      aria-label={`People in ${room.name}: ${summary.join(', ')}`}
       style={styles.row}
       onPress={onPress}
     >
@@ -41,8 +47,8 @@ export function RoomPeople({ room, onPress }) {
         <Text variant="label" numberOfLines={1}>
           {headcount}
         </Text>
-        <Text variant="secondary" color="muted" numberOfLines={1}>
-          {namesOf(students.slice(0, NAMES)) || 'Nobody yet'}
+        <Text variant="secondary" color={visitors ? 'brand' : 'muted'} numberOfLines={1}>
+          {visitors || namesOf(students.slice(0, NAMES)) || 'Nobody yet'}
         </Text>
       </View>
       {hands > 0 && <Badge icon="hand-left" tone="brand" label={String(hands)} />}
