@@ -42,7 +42,6 @@ const hasNetwork = () =>
  */
 export async function launch({ env, clock }) {
   const settings = readSettings(env);
-  const { dataDir } = settings;
   const report = console.log;
   const janus = [];
   const stops = [];
@@ -58,7 +57,7 @@ export async function launch({ env, clock }) {
       if (settings.janus) return settings.janus;
       report('Starting Janus…');
       for (const plan of janusPair(settings)) {
-        janus.push(await startJanus(dataDir, plan, report));
+        janus.push(await startJanus(settings.serverDir, plan, report));
         stops.push(janus.at(-1).stop);
       }
       if (!hasNetwork()) report('Video will not connect until this machine is on a network.');
@@ -80,7 +79,7 @@ export async function launch({ env, clock }) {
       await checkDatabase(settings.databaseUrl);
     } else {
       report('Starting PostgreSQL…');
-      postgres = await startPostgres(dataDir, report);
+      postgres = await startPostgres(settings.dataDir, report);
       stops.push(postgres.stop);
       settings.databaseUrl = postgres.url;
     }

@@ -9,12 +9,12 @@ import { SetupProblem } from './problem.js';
 const HANDOVER_MS = 2000;
 
 /** Makes the data folders and claims them. Gives a function that releases them. */
-export async function reserveData({ dataDir, uploadsDir }) {
+export async function reserveData({ dataDir, serverDir, uploadsDir }) {
   await prepareFolder('DATA_DIR', dataDir);
   await prepareFolder('UPLOADS_DIR', uploadsDir);
   const giveUpAt = Date.now() + HANDOVER_MS;
   while (Date.now() < giveUpAt) {
-    const release = await claimDataDir(dataDir);
+    const release = await claimDataDir(serverDir);
     if (release) return release;
     await sleep(50 + Math.random() * 100);
   }

@@ -2,22 +2,15 @@ import { buildWhatIsStale } from './build.js';
 import { checkPort, reserveData } from './reserve.js';
 import { readSettings } from './settings.js';
 import { isCheckout, setUp } from './setUp.js';
+import { stopWithNpm, untilStopSignal } from './signals.js';
 import { COMPILER, JANUS, POSTGRES } from './systemPackages.js';
 
 const STOP_LIMIT_MS = 20_000;
-const PARENT_POLL_MS = 250;
 
 function needsOf({ sharedDatabase, janus }) {
   const required = sharedDatabase ? [] : [POSTGRES];
   if (!janus) return { required, forVideo: [JANUS, COMPILER] };
   return { required, forVideo: janus.length > 0 ? [COMPILER] : [] };
-}
-
-/** npm cannot pass on a SIGKILL, and whoever kills `npm start` means the server too. */
-function stopWithNpm() {
-  const npm = process.ppid;
-  const check = () => process.ppid !== npm && process.kill(process.pid, 'SIGTERM');
-  setInterval(check, PARENT_POLL_MS).unref();
 }
 
 /** Installs and builds what is missing, then serves until a stop signal. */
@@ -37,8 +30,7 @@ export async function serve(env) {
 
   const { launch } = await import('./launch.js');
   const { stop } = await launch({ env });
-  // The listeners stay, because Ctrl-C arrives twice: from the terminal and from npm.
-  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const stopSignal = untilStopSignal();
 
   console.log(`\nVirtual Classroom is ready at ${settings.publicUrl}`);
   if (env.PUBLIC_URL) console.log(`It listens on ${settings.host}, port ${settings.port}.`);

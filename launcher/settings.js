@@ -1,5 +1,5 @@
 import { isIP, isIPv4 } from 'node:net';
-import { homedir } from 'node:os';
+import { homedir, hostname } from 'node:os';
 import path from 'node:path';
 
 import { SetupProblem } from './problem.js';
@@ -148,6 +148,10 @@ export function readSettings(env) {
     trustProxy: given.TRUST_PROXY ?? (publicUrl.startsWith('https:') && 'loopback'),
     logLevel: given.LOG_LEVEL ?? 'info',
     dataDir,
+    // Servers that share a database can share a data folder, so each has a corner of its own.
+    serverDir: given.DATABASE_URL
+      ? path.join(dataDir, 'servers', `${hostname()}-${port}`)
+      : dataDir,
     uploadsDir: folder(given.UPLOADS_DIR ?? path.join(dataDir, 'uploads')),
     distDir: inPackage('dist'),
     databaseUrl: given.DATABASE_URL,
