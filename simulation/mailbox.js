@@ -6,6 +6,7 @@ import { SMTPServer } from 'smtp-server';
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox() {
   const inboxes = new Map();
+  const listeners = [];
   const messagesFor = (email) => inboxes.get(email.trim().toLowerCase()) ?? [];
 
   const smtp = new SMTPServer({
@@ -18,6 +19,7 @@ export async function openMailbox() {
         for (const { address } of envelope.rcptTo) {
           inboxes.set(address, [...messagesFor(address), message]);
         }
+        listeners.forEach((listener) => listener(message));
         accept();
       }, accept);
     },
@@ -29,6 +31,7 @@ export async function openMailbox() {
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     messagesFor,
+    onMessage: (listener) => listeners.push(listener),
     /** The latest sign-in code. It is here by the time POST /auth/code has answered. */
     readCode: (email) =>
       messagesFor(email)

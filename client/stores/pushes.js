@@ -74,12 +74,12 @@ export const useUnseenCount = () => usePushes((state) => state.unseenIds.length)
 export const useNewestUnseen = () =>
   usePushes(({ pushes, unseenIds }) => pushes.find((push) => unseenIds.includes(push.id)));
 
-/** `{ kind, summary, receipt }` of a room's latest push, which other rooms' receipts leave alone. */
+/** `{ summary, receipt }` of a room's latest push, which other rooms' receipts leave alone. */
 export const useLatestPushTo = (roomId) =>
   usePushes(
     useShallow(({ pushes }) => {
       const push = pushes.find((each) => each.roomIds?.includes(roomId));
       const receipt = push?.rooms.find((room) => room.id === roomId);
-      return receipt && { kind: push.kind, summary: summaryOf(push), receipt };
+      return receipt && { summary: summaryOf(push), receipt };
     }),
   );

@@ -5,21 +5,27 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { deliveredText, missingText } from '#rules/pushes.js';
 
-/** "Delivered 4 of 5", and who is missing. */
-export function DeliveryLine({ receipt, numberOfLines }) {
-  const complete = receipt.total > 0 && receipt.delivered === receipt.total;
-  const color = complete ? 'success' : 'warning';
-  const missing = missingText(receipt);
+export function StatusLine({ icon, color = 'muted', ...props }) {
   return (
     <Row>
-      <Icon name={complete ? 'checkmark-done' : 'time-outline'} size={16} color={color} />
-      <Text variant="secondary" color="muted" numberOfLines={numberOfLines} style={styles.words}>
-        <Text variant="label" color={color}>
-          {deliveredText(receipt)}
-        </Text>
-        {missing && ` · ${missing}`}
-      </Text>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="secondary" color="muted" style={styles.words} {...props} />
     </Row>
+  );
+}
+
+/** "Delivered 4 of 5" and who is missing, or once nobody is, any `summary` of what was sent. */
+export function DeliveryLine({ receipt, summary, ...props }) {
+  const complete = receipt.total > 0 && receipt.delivered === receipt.total;
+  const color = complete ? 'success' : 'warning';
+  const detail = missingText(receipt) ?? summary;
+  return (
+    <StatusLine icon={complete ? 'checkmark-done' : 'time-outline'} color={color} {...props}>
+      <Text variant="label" color={color}>
+        {deliveredText(receipt)}
+      </Text>
+      {detail && ` · ${detail}`}
+    </StatusLine>
   );
 }
 
