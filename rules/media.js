@@ -69,12 +69,15 @@ export function offersOnly(source, sdp) {
 
 export const isOnBackup = (session, seat) => session.onBackup !== seat.apart;
 
-/** A camera's simulcast layers, smallest first. Only instructors send the last. */
+/** A camera's simulcast layers, smallest first. */
 export const CAMERA_LAYERS = [
   { height: 180, maxBitrate: 150_000 },
   { height: 360, maxBitrate: 500_000 },
   { height: 720, maxBitrate: 1_500_000 },
 ];
+
+/** The largest layer is for the podium, so only instructors spend their upload on it. */
+export const layersSentBy = ({ role }) => CAMERA_LAYERS.length - (role === 'instructor' ? 0 : 1);
 
 // Faces bear some stretching, and a dense screen shows no gain past twice its points.
 const TOLERABLE_STRETCH = 1.35;

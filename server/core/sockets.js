@@ -20,39 +20,47 @@ export function createSocketServer(httpServer, { settings, db, log }) {
   });
 }
 
-/** Events are acknowledged with `{ result }`, or with `{ status, error }` as REST would answer. */
-export function mountEvents(events, perform, services) {
-  const { io, log } = services;
-  const byName = new Map(events.map((definition) => [definition.name, definition]));
+/** A Socket.IO middleware that sets `socket.data` to what `identify(socket)` gives, or refuses. */
+export const handshake = (identify, log) => async (socket, next) => {
+  try {
+    // The queue keeps one socket's messages in the order sent.
+    socket.data = { ...(await identify(socket)), inTurn: createQueue() };
+    next();
+  } catch (thrown) {
+    const data = explain(thrown, log);
+    next(Object.assign(new Error(data.error.message), { data }));
+  }
+};
 
-  io.use(async (socket, next) => {
+/** Events are acknowledged with `{ result }`, or with `{ status, error }` as REST would answer. */
+export function answerEvents(socket, events, perform, log) {
+  const { tokenHash, inTurn } = socket.data;
+  socket.onAny(async (name, ...args) => {
+    const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
     try {
-      const { token } = socket.handshake.auth;
-      const tokenHash = typeof token === 'string' && hashSecret(token);
-      const actor = tokenHash && (await findActor(services, tokenHash));
-      if (!actor) throw notAllowed('unauthenticated');
-      // The queue keeps one socket's messages in the order sent.
-      socket.data = { userId: actor.userId, tokenHash, inTurn: createQueue() };
-      next();
+      const definition = events.find((each) => each.name === name);
+      if (!definition) throw notFound('There is no such event.');
+      const request = { raw: args[0] ?? {}, tokenHash, inTurn, socket };
+      acknowledge({ result: (await perform(definition, request)) ?? {} });
     } catch (thrown) {
-      const data = explain(thrown, log);
-      next(Object.assign(new Error(data.error.message), { data }));
+      acknowledge(explain(thrown, log));
     }
   });
+}
 
-  io.on('connection', (socket) => {
-    const { userId, tokenHash, inTurn } = socket.data;
-    socket.join([channels.user(userId), channels.token(tokenHash)]);
+export function mountEvents(events, perform, services) {
+  const { io, log } = services;
 
-    socket.onAny(async (name, ...args) => {
-      const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
-      try {
-        if (!byName.has(name)) throw notFound('There is no such event.');
-        const request = { raw: args[0] ?? {}, tokenHash, inTurn, socket };
-        acknowledge({ result: (await perform(byName.get(name), request)) ?? {} });
-      } catch (thrown) {
-        acknowledge(explain(thrown, log));
-      }
-    });
+  async function identify(socket) {
+    const { token } = socket.handshake.auth;
+    const tokenHash = typeof token === 'string' && hashSecret(token);
+    const actor = tokenHash && (await findActor(services, tokenHash));
+    if (!actor) throw notAllowed('unauthenticated');
+    return { userId: actor.userId, tokenHash };
+  }
+
+  io.use(handshake(identify, log)).on('connection', (socket) => {
+    socket.join([channels.user(socket.data.userId), channels.token(socket.data.tokenHash)]);
+    answerEvents(socket, events, perform, log);
   });
 }
