@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Class video</title>
+    <link rel="stylesheet" href="main.css" />
     <script src="main.js" defer></script>
   </head>
   <body></body>

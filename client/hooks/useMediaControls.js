@@ -11,7 +11,7 @@ export function useMediaControls() {
   const session = useClassroom((state) => state.session);
   const me = useClassroom((state) => state.me);
   const wanted = useConference((state) => state.wanted);
-  const elsewhere = useConference((state) => state.status === 'elsewhere');
+  const elsewhere = useConference((state) => state.elsewhere);
   if (session?.meetingKind === 'linked') return { mic: null, camera: null, screen: null };
 
   const inClass = isInClass(session, me);

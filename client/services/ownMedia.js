@@ -79,8 +79,8 @@ export function createSeatSync() {
     const inClass = isInClass(session, me);
     followSeat(me, inClass);
 
-    const { wanted, captured, status } = useConference.getState();
-    const carrying = inClass && inSync && !me.guest && !['idle', 'elsewhere'].includes(status);
+    const { wanted, captured, carrierFor, elsewhere } = useConference.getState();
+    const carrying = inClass && inSync && !me.guest && carrierFor === me.userId && !elsewhere;
     for (const source of SOURCES.filter((each) => !requests[each]?.pending)) {
       const isOn = Boolean(me?.[SOURCE_FLAGS[source]]);
       // A source stays on while it is captured anew, as after a change of device.

@@ -12,7 +12,7 @@ const FROM_SERVER = {
 /** What the meeting page has reported, and so what a fresh page starts from. */
 export const FROM_PAGE = {
   pageReady: false,
-  /** idle, connecting, live, failed, or elsewhere when another device carries the media. */
+  /** idle, connecting, live or failed. */
   status: 'idle',
   /** By source: whether it is being captured. */
   captured: {},
@@ -23,6 +23,9 @@ export const FROM_PAGE = {
 
 export const ON_DEVICE = {
   ...FROM_PAGE,
+  /** The user whose media this device has taken on, and whether another device has it now. */
+  carrierFor: null,
+  elsewhere: false,
   /** By source: what this person has switched on, here. Nothing else is ever captured. */
   wanted: {},
   /** By source: `{ reason, asked }`, where the reason is denied, absent or busy. */
@@ -34,8 +37,9 @@ export const ON_DEVICE = {
   metering: false,
   /** Failed attempts to reach the video since it last worked. */
   failures: 0,
-  /** Counts up to load the page afresh. */
+  /** These count up to load the page afresh, and to restart its paused playback. */
   loads: 0,
+  resumes: 0,
 };
 
 export const useConference = create(() => ({ ...FROM_SERVER, ...ON_DEVICE }));

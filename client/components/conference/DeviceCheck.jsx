@@ -1,1 +1,95 @@
-export const DeviceCheck = () => null;
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ChipChoice } from '@/components/Chip';
+import { DeviceNotice, UnavailableNotice } from '@/components/conference/VideoNotices';
+import { Meter } from '@/components/Meter';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Toggle } from '@/components/Toggle';
+import { SPACE } from '@/constants/theme';
+import { useMediaControls } from '@/hooks/useMediaControls';
+import { CHOOSABLE_DEVICES } from '@/services/mediaPlatform';
+import { useClassroom } from '@/stores/classroom';
+import { setEntry, useConference } from '@/stores/conference';
+import { isStaff } from '#rules/permissions.js';
+
+function MicLevel() {
+  const level = useConference((state) => state.micLevel);
+  useEffect(() => {
+    useConference.setState({ metering: true });
+    return () => useConference.setState({ metering: false });
+  }, []);
+  return <Meter label="Microphone level" value={level} max={1} color="success" />;
+}
+
+/** Shown only when there is a choice. Browsers name devices once one has been switched on. */
+function DeviceChoice({ kind, label, heading }) {
+  const devices = useConference((state) => state.devices);
+  const chosen = useConference((state) => state.chosen[kind]);
+  const options = devices
+    .filter((device) => device.kind === kind)
+    .map((device) => ({ value: device.id, label: device.label }));
+  if (options.length < 2 || !CHOOSABLE_DEVICES.includes(kind)) return null;
+  return (
+    <>
+      {heading && <Text variant="strong">{heading}</Text>}
+      <ChipChoice
+        label={label}
+        options={options}
+        value={chosen ?? options[0].value}
+        onChange={(deviceId) => setEntry('chosen', kind, deviceId)}
+      />
+    </>
+  );
+}
+
+function SourceToggle({ label, control: { on, disabled, locked, toggle }, hint }) {
+  return (
+    <Toggle
+      label={label}
+      hint={locked ? 'Locked by staff' : hint}
+      value={on}
+      disabled={disabled}
+      onChange={toggle}
+    />
+  );
+}
+
+function DeviceControls({ mic, camera, micHint }) {
+  return (
+    <>
+      <SourceToggle label="Camera" control={camera} />
+      {camera.on && <DeviceChoice kind="camera" label="Camera to use" />}
+      <SourceToggle label="Microphone" control={mic} hint={micHint} />
+      {mic.on && <MicLevel />}
+      {mic.on && <DeviceChoice kind="mic" label="Microphone to use" />}
+    </>
+  );
+}
+
+/** Before admission, beside one's own preview. */
+export function DeviceCheck() {
+  const { mic, camera } = useMediaControls();
+  const staff = useClassroom((state) => isStaff(state.me?.role));
+  if (!mic) return null;
+  return (
+    <Stack gap="small">
+      <UnavailableNotice />
+      <DeviceNotice />
+      <DeviceControls mic={mic} camera={camera} micHint={staff ? null : 'Students enter muted.'} />
+    </Stack>
+  );
+}
+
+export function DevicesPanel() {
+  const { mic, camera } = useMediaControls();
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      <DeviceControls mic={mic} camera={camera} />
+      <DeviceChoice kind="speaker" label="Speaker to use" heading="Speaker" />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: SPACE.medium, padding: SPACE.large } });

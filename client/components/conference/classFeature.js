@@ -1,3 +1,6 @@
+import { DevicesPanel } from '@/components/conference/DeviceCheck';
+import { VideoNotices } from '@/components/conference/VideoNotices';
+import { useClassroom } from '@/stores/classroom';
 import { conferenceSlice } from '@/stores/conference';
 import { talkSlice } from '@/stores/talk';
 
@@ -9,4 +12,15 @@ export default {
     events: { ...conferenceSlice.events, ...talkSlice.events },
     reset: () => slices.forEach((slice) => slice.reset()),
   },
+  Banner: VideoNotices,
+  panels: [
+    {
+      key: 'devices',
+      title: 'Devices',
+      icon: 'options',
+      capability: 'watch',
+      Component: DevicesPanel,
+      useOffered: () => useClassroom((state) => state.session?.meetingKind === 'managed'),
+    },
+  ],
 };

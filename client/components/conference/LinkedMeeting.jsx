@@ -1,0 +1,134 @@
+import { useEffect, useState } from 'react';
+import { Linking, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { MeetingFrame } from '@/components/conference/MeetingFrame';
+import { IconButton } from '@/components/IconButton';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themed } from '@/hooks/useTheme';
+import { showFailure } from '@/services/feedback';
+import { noteFailure, noteStatus, openBackupRoom, retryVideo } from '@/services/videoRecovery';
+import { startVerifying } from '@/stores/account';
+import { useCanInClass } from '@/stores/classroom';
+import { useConference } from '@/stores/conference';
+import { SECOND } from '#rules/limits.js';
+import { MEDIA_LIMITS } from '#rules/media.js';
+
+// A whole platform takes longer to load than the meeting page, until it is cached.
+const FIRST_LOAD_MS = 30 * SECOND;
+// Android reports a load just before it reports that load's failure.
+const SETTLE_MS = SECOND;
+const WIDTH_FOR_LABELS = 440;
+
+function Platform({ url, mayCapture }) {
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => noteStatus('connecting'), []);
+  useEffect(() => {
+    const patienceMs = useConference.getState().failures ? MEDIA_LIMITS.connectMs : FIRST_LOAD_MS;
+    const settle = () => useConference.getState().status === 'failed' || noteStatus('live');
+    const timer = loaded ? setTimeout(settle, SETTLE_MS) : setTimeout(noteFailure, patienceMs);
+    return () => clearTimeout(timer);
+  }, [loaded]);
+
+  return (
+    <MeetingFrame
+      url={url}
+      title="Class meeting"
+      mayCapture={mayCapture}
+      onLoad={() => setLoaded(true)}
+      onFailure={noteFailure}
+    />
+  );
+}
+
+function InsteadOfPlatform({ message, action }) {
+  return (
+    <Stack grow gap="small" style={useStyles().instead}>
+      <Text centered color="onFill">
+        {message}
+      </Text>
+      <Button compact {...action} />
+    </Stack>
+  );
+}
+
+/** A framed page's failure cannot always be seen, so the ways out are always in reach. */
+function WaysOut({ actions, labelled }) {
+  return (
+    <Row style={useStyles().waysOut}>
+      {actions.map((action) =>
+        labelled ? (
+          <Button key={action.label} compact kind="quiet" {...action} />
+        ) : (
+          <IconButton key={action.label} color="onFill" fill="glass" {...action} />
+        ),
+      )}
+    </Row>
+  );
+}
+
+function Room({ meeting: { meetingRef, hasBackup, apart }, labelled }) {
+  const verified = useCanInClass('participate');
+  const loads = useConference((state) => state.loads);
+  const [inOwnWindow, setInOwnWindow] = useState(false);
+
+  // The framed copy closes, or the two would echo each other.
+  function openInOwnWindow() {
+    setInOwnWindow(true);
+    noteStatus('live');
+    Linking.openURL(meetingRef).catch(showFailure);
+  }
+
+  if (inOwnWindow) {
+    const action = { label: 'Show it here', onPress: () => setInOwnWindow(false) };
+    return <InsteadOfPlatform message="The meeting is open in its own window." action={action} />;
+  }
+  const actions = [
+    { label: 'Retry meeting', icon: 'refresh', onPress: retryVideo },
+    hasBackup &&
+      !apart && { label: 'Backup room', icon: 'swap-horizontal', onPress: openBackupRoom },
+    verified && { label: 'Open in window', icon: 'open-outline', onPress: openInOwnWindow },
+  ];
+  return (
+    <>
+      <Platform key={loads} url={meetingRef} mayCapture={verified} />
+      <WaysOut actions={actions.filter(Boolean)} labelled={labelled} />
+    </>
+  );
+}
+
+/** The school's own platform, in `area`. It gets its link and nothing else: no token, no bridge. */
+export function LinkedMeeting({ area }) {
+  const styles = useStyles();
+  const meeting = useConference((state) => state.meeting);
+  const inClass = useCanInClass('watch');
+  if (!inClass || !meeting || !area) return null;
+
+  const { x: left, y: top, width, height } = area;
+  return (
+    <View style={[styles.area, { left, top, width, height }]}>
+      {meeting.meetingRef ? (
+        <Room key={meeting.meetingRef} meeting={meeting} labelled={width >= WIDTH_FOR_LABELS} />
+      ) : (
+        <InsteadOfPlatform
+          message="This meeting is only for verified people."
+          action={{ label: 'Verify to join', onPress: startVerifying }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  area: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.tile,
+  },
+  instead: { alignItems: 'center', justifyContent: 'center', padding: SPACE.medium },
+  waysOut: { justifyContent: 'flex-end', padding: SPACE.tight, paddingRight: SPACE.small },
+}));

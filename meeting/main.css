@@ -1,0 +1,25 @@
+body {
+  position: fixed;
+  inset: 0;
+  margin: 0;
+  overflow: hidden;
+}
+
+video {
+  position: absolute;
+  object-fit: cover;
+}
+
+video.whole {
+  object-fit: contain;
+  background: black;
+}
+
+video.mirrored {
+  transform: scaleX(-1);
+}
+
+/* Android shows a play button until the first frame. */
+video:not(.painting) {
+  opacity: 0;
+}
