@@ -10,8 +10,8 @@ import { useClassroom } from '@/stores/classroom';
 
 /** The live chat of one's own room, newest first. While this is mounted, it counts as read. */
 export function useConversation() {
-  const sessionId = useClassroom((state) => state.session.id);
-  const roomId = useClassroom((state) => state.me.roomId);
+  const sessionId = useClassroom((state) => state.session?.id);
+  const roomId = useClassroom((state) => state.me?.roomId);
   const { messages, hasOlder } = useRoomChat(roomId);
   const outbox = useChat((state) => state.outbox);
   const [loadingOlder, whileLoading] = useTransition();

@@ -1,8 +1,13 @@
+import { AppState } from 'react-native';
+
 import { SESSIONS } from '@/config/endpoints/sessions';
 import { api } from '@/services/api';
 import { listen, send, useConnection } from '@/services/socket';
 import { useClassroom } from '@/stores/classroom';
 import { CLASS_EVENTS, isInClass } from '#rules/classroom.js';
+import { SECOND } from '#rules/limits.js';
+
+const LONG_ABSENCE_MS = 20 * SECOND;
 
 const retryDelayMs = (failures) => Math.min(500 * 2 ** failures, 8000) * (0.5 + Math.random() / 2);
 
@@ -18,19 +23,23 @@ export function attendClass(sessionId, slices) {
   let attempt = null;
   let joined = false;
   let retry;
+  let hiddenAt = Infinity;
 
   function abandonAttempt() {
     attempt = null;
     clearTimeout(retry);
   }
 
+  /** Resolves to whether this socket is now in the class or its lobby. */
   async function join() {
     try {
-      await send(CLASS_EVENTS.join, { sessionId });
-      joined = true;
+      const pauseAtDoor = !useClassroom.getState().pastDoor;
+      const { atDoor } = await send(CLASS_EVENTS.join, { sessionId, pauseAtDoor });
+      return !atDoor;
     } catch (failure) {
       // The snapshot says that the class has ended.
       if (failure.code !== 'conflict') throw failure;
+      return false;
     }
   }
 
@@ -38,15 +47,19 @@ export function attendClass(sessionId, slices) {
     abandonAttempt();
     const mine = (attempt = { replays: [] });
     try {
-      if (!joined) await join();
+      const seated = joined || (await join());
+      if (attempt !== mine) return;
+      joined = seated;
       const snapshot = await api.get(SESSIONS.classroom(sessionId));
       if (attempt !== mine) return;
       slices.forEach((slice) => slice.load(snapshot));
       mine.replays.forEach((replay) => replay());
       attempt = null;
-      useClassroom.setState({ inSync: true, failure: null });
-      if (vantageOf(useClassroom.getState()) !== vantageOf(snapshot)) catchUp();
+      useClassroom.setState({ inSync: true, failure: null, pastDoor: joined });
+      const enteredElsewhere = !joined && isInClass(snapshot.session, snapshot.me);
+      if (enteredElsewhere || vantageOf(useClassroom.getState()) !== vantageOf(snapshot)) catchUp();
     } catch (failure) {
+      if (!failure.code) throw failure;
       if (attempt !== mine) return;
       attempt = null;
       useClassroom.setState({ inSync: false, failure });
@@ -61,7 +74,17 @@ export function attendClass(sessionId, slices) {
       handler(payload);
     });
 
+  // A phone may have been frozen with its socket still looking open.
+  function followApp(state) {
+    if (state === 'background') hiddenAt = Date.now();
+    if (state !== 'active') return;
+    if (Date.now() - hiddenAt > LONG_ABSENCE_MS && useConnection.getState().connected) catchUp();
+    hiddenAt = Infinity;
+  }
+
+  const appWatch = AppState.addEventListener('change', followApp);
   const stops = [
+    () => appWatch.remove(),
     ...slices.flatMap((slice) => Object.entries(slice.events).map(follow)),
     useConnection.subscribe(({ connected }) => {
       joined = false;
@@ -70,7 +93,8 @@ export function attendClass(sessionId, slices) {
       return useClassroom.setState({ inSync: false });
     }),
     useClassroom.subscribe((state, before) => {
-      if (!attempt && vantageOf(state) !== vantageOf(before)) catchUp();
+      const entering = state.pastDoor && !before.pastDoor && !joined;
+      if (entering || (!attempt && vantageOf(state) !== vantageOf(before))) catchUp();
     }),
   ];
   if (useConnection.getState().connected) catchUp();

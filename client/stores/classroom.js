@@ -1,13 +1,16 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { send } from '@/services/socket';
-import { CLASS_EVENTS, isInClass } from '#rules/classroom.js';
+import { CLASS_EVENTS, isInClass, lobbyQueue } from '#rules/classroom.js';
 import { can } from '#rules/permissions.js';
 
 const EMPTY = {
   session: null,
   /** This person's own seat, with its `status`: waiting, admitted, denied or removed. */
   me: null,
+  /** Whether they belong to the class's course. */
+  member: false,
   /** By user id: everyone present for staff, those in the same room for anyone else. */
   people: {},
   /** By user id, for staff: those waiting or denied. */
@@ -18,6 +21,8 @@ const EMPTY = {
   failure: null,
   /** The open panel, as `{ key, params }`. */
   panel: null,
+  /** Whether this person has joined, or has asked to from the device check. */
+  pastDoor: false,
 };
 
 export const useClassroom = create(() => EMPTY);
@@ -32,10 +37,11 @@ function withChanges(byUserId, { people, gone = [] }) {
 const set = useClassroom.setState;
 
 export const classroomSlice = {
-  load: ({ session, me, people = [], lobby = [] }) =>
+  load: ({ session, me, member, people = [], lobby = [] }) =>
     set({
       session,
       me,
+      member,
       people: withChanges({}, { people }),
       lobby: withChanges({}, { people: lobby }),
     }),
@@ -68,5 +74,28 @@ export const useCanInClass = (capability) =>
 export const sendToClass = (name, fields) =>
   send(name, { sessionId: useClassroom.getState().session?.id, ...fields });
 
+/** Where a visit stands: loading, door, early, waiting or inside, or else why it is over. */
+export function phaseOf({ session, me, failure }) {
+  if (me?.status === 'removed' || failure?.code === 'removed') return 'removed';
+  if (session?.state === 'ended') return session.wentLiveAt ? 'ended' : 'cancelled';
+  if (failure && !failure.transient) return 'missing';
+  if (!session) return 'loading';
+  if (!me) return 'door';
+  if (me.status === 'denied') return 'denied';
+  if (session.state === 'scheduled') return 'early';
+  return me.status === 'waiting' ? 'waiting' : 'inside';
+}
+
+export const useIsLinked = () => useClassroom((state) => state.session?.meetingKind === 'linked');
+
+export const useLobbyQueue = (status) =>
+  useClassroom(useShallow(({ lobby }) => lobbyQueue(Object.values(lobby), status)));
+
+export const useWaitingCount = () =>
+  useClassroom(
+    ({ lobby }) => Object.values(lobby).filter(({ status }) => status === 'waiting').length,
+  );
+
+export const enterClass = () => set({ pastDoor: true });
 export const openPanel = (key, params) => set({ panel: { key, params } });
 export const closePanel = () => set({ panel: null });

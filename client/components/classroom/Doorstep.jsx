@@ -1,0 +1,68 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DeviceCheck } from '@/components/conference/DeviceCheck';
+import { IconButton } from '@/components/IconButton';
+import { EarlyArrivals } from '@/components/people/EarlyArrivals';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { SESSIONS } from '@/config/endpoints/sessions';
+import { SPACE } from '@/constants/theme';
+import { useChange } from '@/hooks/useResource';
+import { api } from '@/services/api';
+import { enterClass, useCanInClass, useClassroom } from '@/stores/classroom';
+import { whenText } from '@/utils/wording';
+
+const WORDS = {
+  door: ['Ready to join?', 'Nobody sees or hears you until you enter.'],
+  waiting: ['Waiting to be let in', 'Staff can see that you are here.'],
+  early: ['The class has not started', 'Stay here to keep your place in the lobby.'],
+  earlyStaff: ['The class has not started', 'Students wait in the lobby until you start it.'],
+};
+
+export function DoorstepHeader({ session, onLeave }) {
+  return (
+    <Row style={styles.header}>
+      <IconButton label="Back" icon="arrow-back" color="title" onPress={onLeave} />
+      <Stack gap="tight" grow>
+        <Text role="heading" variant="section" color="title" numberOfLines={1}>
+          {session.courseTitle}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {whenText(session.startsAt)} · {session.durationMin} min
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+/** What stands beside one's camera preview before the class: the wait, and the device check. */
+export function Doorstep({ phase, session }) {
+  const mayStart = useCanInClass('runClass') && phase === 'early';
+  const entering = useClassroom((state) => state.pastDoor);
+  const start = useChange(() => api.post(SESSIONS.start(session.id), {}));
+  const [title, detail] = WORDS[mayStart ? 'earlyStaff' : phase];
+  return (
+    <Stack grow>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Stack gap="tight" role="status">
+          <Text variant="dialog" color="berry">
+            {title}
+          </Text>
+          <Text color="muted">{detail}</Text>
+        </Stack>
+        {mayStart && <EarlyArrivals />}
+        <DeviceCheck />
+      </ScrollView>
+      {phase === 'door' && <Button label="Enter class" busy={entering} onPress={enterClass} />}
+      {mayStart && (
+        <Button label="Start class" busy={start.isPending} onPress={() => start.mutate()} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.small },
+  content: { gap: SPACE.large },
+});

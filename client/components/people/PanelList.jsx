@@ -1,0 +1,36 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { SPACE, TARGET } from '@/constants/theme';
+
+/** A list of people that fills a panel. */
+export function PanelList(props) {
+  return (
+    <FlatList
+      tabIndex={0}
+      initialNumToRender={14}
+      windowSize={5}
+      keyExtractor={(person) => person.userId}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+export function ListHeading({ title, count, children }) {
+  return (
+    <Row style={styles.heading}>
+      <Text role="heading" aria-level={3} variant="label" color="muted">
+        {title} · {count}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.large },
+  heading: { minHeight: TARGET, justifyContent: 'space-between' },
+});

@@ -1,0 +1,86 @@
+import { useMemo, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Input } from '@/components/Input';
+import { HandsQueue } from '@/components/people/HandsQueue';
+import { Moderation } from '@/components/people/Moderation';
+import { ListHeading, PanelList } from '@/components/people/PanelList';
+import { PersonRow } from '@/components/people/PersonRow';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Toggle } from '@/components/Toggle';
+import { SPACE } from '@/constants/theme';
+import { themed } from '@/hooks/useTheme';
+import { lockMics, muteStudents } from '@/services/classCommands';
+import { useCanInClass, useClassroom, useIsLinked } from '@/stores/classroom';
+import { findPeople } from '@/utils/peopleSearch';
+
+const SEARCH_FROM = 12;
+
+function MicControls() {
+  const styles = useStyles();
+  const locked = useClassroom((state) => state.session?.micsLocked);
+  return (
+    <Row gap="large" style={styles.footer}>
+      <Button
+        compact
+        kind="quiet"
+        icon="mic-off"
+        label="Mute all"
+        aria-label="Mute all students"
+        onPress={muteStudents}
+      />
+      <Stack grow>
+        <Toggle label="Lock unmuting" value={locked} onChange={lockMics} />
+      </Stack>
+    </Row>
+  );
+}
+
+export function PeoplePanel({ params }) {
+  const byUserId = useClassroom((state) => state.people);
+  const manageable = useCanInClass('runClass');
+  const linked = useIsLinked();
+  const [search, setSearch] = useState('');
+  const people = useMemo(() => Object.values(byUserId), [byUserId]);
+  const found = useMemo(() => findPeople(people, search), [people, search]);
+
+  const chosen = manageable && byUserId[params?.userId];
+  if (chosen) return <Moderation person={chosen} />;
+  return (
+    <>
+      <PanelList
+        data={found}
+        renderItem={({ item }) => <PersonRow person={item} manageable={manageable} />}
+        ListHeaderComponent={
+          <>
+            {(people.length >= SEARCH_FROM || search !== '') && (
+              <Input
+                hideLabel
+                label="Search people"
+                placeholder="Search by name"
+                inputMode="search"
+                autoCorrect={false}
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
+            {search === '' && <HandsQueue people={people} manageable={manageable} />}
+            <ListHeading title={search ? 'Found' : 'In class'} count={found.length} />
+          </>
+        }
+        ListEmptyComponent={<Text color="muted">Nobody in the class has that name.</Text>}
+      />
+      {manageable && !linked && <MicControls />}
+    </>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  footer: {
+    paddingVertical: SPACE.small,
+    paddingHorizontal: SPACE.large,
+    borderTopWidth: 1,
+    borderTopColor: colors.track,
+  },
+}));

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { placed } from '@/components/stage/placed';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS } from '@/constants/theme';
+import { themed } from '@/hooks/useTheme';
+import { useHasVideo } from '@/stores/conference';
+
+/** A window onto the video beneath it, or an avatar while there is none. */
+export function TileFace({ userId, name, source, rect, ring, children, ...props }) {
+  const styles = useStyles();
+  const hasVideo = useHasVideo(userId, source);
+  const side = Math.min(rect.width, rect.height);
+  const corners = { borderRadius: Math.min(RADIUS.card, side / 6) };
+  const Surface = props.onPress ? Touchable : View;
+  return (
+    <Surface
+      accessible
+      role={props.onPress ? 'button' : 'img'}
+      style={[placed(rect), corners]}
+      {...props}
+    >
+      {!hasVideo && (
+        <View style={[styles.cover, styles.ground, corners, side < 110 && styles.aboveName]}>
+          {source === 'screen' ? (
+            <Icon name="desktop-outline" size={side / 4} color="onFillMuted" />
+          ) : (
+            <Avatar userId={userId} name={name} size={Math.round(Math.min(side * 0.44, 168))} />
+          )}
+        </View>
+      )}
+      {ring && <View style={[styles.cover, styles[ring], corners]} />}
+      {children}
+    </Surface>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  ground: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tile },
+  aboveName: { paddingBottom: 14 },
+  speaking: { borderWidth: 3, borderColor: colors.speaking },
+  featured: { borderWidth: 2, borderColor: colors.action },
+}));
