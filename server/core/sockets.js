@@ -1,4 +1,3 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
 import { LIMITS, SECOND } from '#rules/limits.js';
@@ -8,16 +7,19 @@ import { findActor } from './actor.js';
 import { channels } from './channels.js';
 import { explain, notAllowed, notFound } from './errors.js';
 import { hashSecret } from './secrets.js';
+import { siblingAdapter } from './siblings.js';
 
 export function createSocketServer(httpServer, { settings, db, log }) {
-  const errorHandler = (error) => log.warn(`Sibling servers are out of reach: ${error.message}`);
-  return new Server(httpServer, {
+  // A device that reconnects refetches, and so catches up.
+  const reconnectAll = () => io.sockets.sockets.forEach((socket) => socket.conn.close());
+  const io = new Server(httpServer, {
     serveClient: false,
     pingInterval: 10 * SECOND,
     pingTimeout: 15 * SECOND,
     maxHttpBufferSize: LIMITS.socketMessageBytes,
-    ...(settings.sharedDatabase && { adapter: createAdapter(db.pool, { errorHandler }) }),
+    ...(settings.sharedDatabase && { adapter: siblingAdapter(db, log, reconnectAll) }),
   });
+  return io;
 }
 
 /** A Socket.IO middleware that sets `socket.data` to what `identify(socket)` gives, or refuses. */
