@@ -12,7 +12,7 @@ const readJson = (file) => JSON.parse(readFileSync(inPackage(file), 'utf8'));
 export const readManifest = () => readJson('package.json');
 
 /** A checkout has the app's sources. An installed package has only their build. */
-export const isCheckout = () => existsSync(inPackage('client'));
+export const isCheckout = () => existsSync(inPackage('app.config.js'));
 
 function checkNode() {
   const oldest = readManifest().engines.node.replace('>=', '');

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cp, mkdir, readFile, symlink, writeFile } from 'node:fs/promises';
+import { cp, readFile, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -38,22 +38,14 @@ test("when Janus cannot be installed, Debian's service stays off and the rest wo
   assert.match(run.output, /^Installing Janus with apt/);
   assert.match(run.output, /Could not install Janus\. Run:[^]*apt-get install .* janus/);
   assert.match(run.output, /Everything but managed video will work/);
-
-  const teacher = await run.signIn('ines@school.example');
-  const course = await teacher.post('/courses', { title: 'Biology 101', term: 'Spring' });
-  const session = await teacher.post(`/courses/${course.id}/sessions`, { durationMin: 60 });
-  await teacher.enter(session.id);
-  await teacher.say('Good morning');
-  assert.match(JSON.stringify(await teacher.snapshot()), /Good morning/);
-  teacher.drop();
+  await teachBriefly(run);
 });
 
 test('a fresh clone reaches npm ci with no packages of its own, even in production', async () => {
   const clone = await throwawayFolder();
-  for (const name of ['package.json', 'package-lock.json', 'launcher']) {
+  for (const name of ['package.json', 'package-lock.json', 'app.config.js', 'launcher']) {
     await cp(inPackage(name), path.join(clone, name), { recursive: true });
   }
-  await mkdir(path.join(clone, 'client'));
   const machine = await machineWith(['apt-get', 'npm']);
   const settings = { ...machine.settings, JANUS_URLS: 'none', NODE_ENV: 'production' };
 

@@ -71,3 +71,14 @@ export const processesIn = ({ DATA_DIR }) =>
       }
     })
     .map(Number);
+
+/** Signs in to a running trial, starts a class and checks that its chat is stored. */
+export async function teachBriefly(run) {
+  const teacher = await run.signIn('ines@school.example');
+  const course = await teacher.post('/courses', { title: 'Biology 101', term: 'Spring' });
+  const session = await teacher.post(`/courses/${course.id}/sessions`, { durationMin: 60 });
+  await teacher.enter(session.id);
+  await teacher.say('Good morning');
+  assert.match(JSON.stringify(await teacher.snapshot()), /Good morning/);
+  teacher.drop();
+}
