@@ -3,10 +3,10 @@ import { CLASS_EVENTS } from '#rules/classroom.js';
 import { HOUR } from '#rules/limits.js';
 
 import { openRooms } from '../simulation/breakouts.js';
+import { buttonIn } from './support/accounts.js';
 import { classPath, enterClass, openClassPanel } from './support/classroom.js';
 import { expect, expectAccessible, test, VIEWPORTS } from './support/index.js';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const card = (within, name) => within.getByRole('group', { name, exact: true });
 const roomBar = (page) => card(page, 'Your room');
 
@@ -45,13 +45,13 @@ test('acceptance 06: closing all rooms counts down from 60 seconds in each, then
   await expect(roomBar(inRoom2)).toContainText('Room 2');
 
   const monitor = await openClassPanel(teacher, 'Breakout rooms');
-  await button(monitor, 'Close all').click();
+  await buttonIn(monitor, 'Close all').click();
   await expect(roomBar(inRoom1)).toContainText('Closing in');
   await expectAccessible(inRoom1);
-  await button(teacher, 'Keep open').click();
+  await buttonIn(teacher, 'Keep open').click();
   await expect(roomBar(inRoom1)).not.toContainText('Closing in');
 
-  await button(monitor, 'Close all').click();
+  await buttonIn(monitor, 'Close all').click();
   for (const page of pages) await expect(roomBar(page)).toContainText('within 60 seconds');
   const deadline = new Date((await instructor.snapshot()).breakouts.round.closesAt);
   for (const page of pages) {
@@ -91,8 +91,8 @@ test('on a phone, a teacher plans rooms by hand, looks in, answers a call for he
   const panel = await openClassPanel(teacher, 'Breakout rooms');
 
   await test.step('plan', async () => {
-    await button(panel, 'Unlock').click();
-    await expect(button(panel, 'Unlock')).toBeHidden();
+    await buttonIn(panel, 'Unlock').click();
+    await expect(buttonIn(panel, 'Unlock')).toBeHidden();
     await panel.getByRole('radio', { name: 'By hand' }).click();
     await panel.getByLabel('Timer (minutes)').fill('12');
     for (const [room, names] of [
@@ -100,56 +100,56 @@ test('on a phone, a teacher plans rooms by hand, looks in, answers a call for he
       ['Room 2', ['Cleo']],
     ]) {
       for (const name of names) await panel.getByRole('checkbox', { name }).click();
-      await button(panel, `Move to ${room}`).click();
+      await buttonIn(panel, `Move to ${room}`).click();
     }
-    await button(panel, 'Rename Room 1').click();
+    await buttonIn(panel, 'Rename Room 1').click();
     await teacher.getByLabel('Room name').fill('Enzymes');
-    await button(teacher, 'Save').click();
+    await buttonIn(teacher, 'Save').click();
     await expect(card(panel, 'Enzymes').getByRole('checkbox')).toHaveText(['Ada', 'Ben']);
     await expectAccessible(teacher);
-    await button(panel, 'Open 2 rooms').click();
+    await buttonIn(panel, 'Open 2 rooms').click();
     await expect(roomBar(student)).toContainText(/Enzymes1[12]:\d\d left/);
   });
 
   await test.step('look in', async () => {
     const told = student.getByText('Ines Okafor is looking in');
-    await button(panel, 'Look in on Enzymes').click();
+    await buttonIn(panel, 'Look in on Enzymes').click();
     await expect(told).toBeVisible();
-    await button(teacher, 'Stop looking in').click();
+    await buttonIn(teacher, 'Stop looking in').click();
     await expect(told).toBeHidden();
   });
 
   await test.step('help', async () => {
-    await button(student, 'Ask for help').click();
+    await buttonIn(student, 'Ask for help').click();
     await expect(card(panel, 'Enzymes')).toContainText('Help ·');
     await cleo.send(BREAKOUT_EVENTS.askHelp);
     await expectAccessible(teacher);
-    await button(teacher, 'Help needed in Enzymes and 1 other').click();
+    await buttonIn(teacher, 'Help needed in Enzymes and 1 other').click();
     const queue = teacher.getByRole('region', { name: 'Help requests' });
     await expect(queue.getByRole('listitem')).toHaveText([/Asked by Ada/, /Asked by Cleo/]);
-    await button(queue, 'Go help Enzymes').click();
+    await buttonIn(queue, 'Go help Enzymes').click();
     await expect(roomBar(student)).toContainText('Ines Okafor is helping');
     await expectAccessible(teacher);
-    await button(queue, 'Resolve Enzymes').click();
-    await expect(button(student, 'Ask for help')).toBeVisible();
-    await button(queue, 'See all rooms').click();
+    await buttonIn(queue, 'Resolve Enzymes').click();
+    await expect(buttonIn(student, 'Ask for help')).toBeVisible();
+    await buttonIn(queue, 'See all rooms').click();
   });
 
   await test.step('join', async () => {
-    await button(panel, 'Join Room 2').click();
+    await buttonIn(panel, 'Join Room 2').click();
     await expect(card(panel, 'Room 2')).toContainText('Ines Okafor is here');
-    await button(teacher, 'Back to the main room').click();
+    await buttonIn(teacher, 'Back to the main room').click();
     await expect(card(panel, 'Room 2')).not.toContainText('Ines Okafor');
   });
 
   await test.step('move', async () => {
     await school.letIn(live, await school.guest('Gus'));
-    await button(panel, 'Assign').click();
-    await button(teacher, 'Put in the smallest rooms').click();
+    await buttonIn(panel, 'Assign').click();
+    await buttonIn(teacher, 'Put in the smallest rooms').click();
     await expect(card(panel, 'Room 2')).toContainText('Gus');
     await panel.getByRole('button', { name: 'People in Enzymes' }).click();
-    await button(teacher, 'Move Ada').click();
-    await button(teacher, 'Room 2 (2)').click();
+    await buttonIn(teacher, 'Move Ada').click();
+    await buttonIn(teacher, 'Room 2 (2)').click();
     await expect(roomBar(student)).toContainText('Room 2');
   });
 });

@@ -3,17 +3,12 @@ import { useState } from 'react';
 import { useAttention } from '@/hooks/useAttention';
 import { useSteadyList } from '@/hooks/useSteadyList';
 import { useBreakouts, useOpenRooms } from '@/stores/breakouts';
-
-const folded = (text) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\s]/g, '')
-    .toLowerCase();
+import { searchFor } from '@/utils/people';
 
 function findRooms(text) {
-  const matches = ({ name }) => folded(name).includes(folded(text));
+  const matches = searchFor(text);
   return Object.values(useBreakouts.getState().rooms)
-    .filter((room) => matches(room) || room.members.some(matches))
+    .filter((room) => [room, ...room.members].some(({ name }) => matches(name)))
     .map((room) => room.id);
 }
 
@@ -31,7 +26,7 @@ export function useRoomFilter() {
     roomIds: flaggedOnly ? flaggedIds : (foundIds ?? rooms.map((room) => room.id)),
     settledCount: flaggedOnly ? flaggedIds.length - concerns.size : 0,
     hideSettled: tidy,
-    searchFor: (text) => setFilter({ search: text, foundIds: findRooms(text) }),
+    typeSearch: (text) => setFilter({ search: text, foundIds: findRooms(text) }),
     showFlaggedOnly(on) {
       tidy();
       setFilter({ flaggedOnly: on });

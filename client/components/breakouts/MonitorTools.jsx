@@ -32,7 +32,7 @@ export function MonitorTools({ round, filter }) {
           label="Find a student or room"
           placeholder="Find a student or room"
           value={filter.search}
-          onChangeText={filter.searchFor}
+          onChangeText={filter.typeSearch}
           style={styles.search}
         />
         <Button compact kind="link" label="Done" onPress={() => setSearching(false)} />

@@ -5,10 +5,9 @@ import * as yup from 'yup';
 import { Capped } from '@/components/breakouts/Capped';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Form, SubmitButton } from '@/components/Form';
+import { FormSheet } from '@/components/FormSheet';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/Input';
-import { Sheet } from '@/components/Sheet';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE, TARGET } from '@/constants/theme';
@@ -18,27 +17,17 @@ import { roomName } from '#rules/breakouts.js';
 function RenameSheet({ room, planner, onClose }) {
   const taken = planner.rooms.filter(({ id }) => id !== room.id).map(({ name }) => name);
   const schema = yup.object({ name: roomName().notOneOf(taken, 'Another room has that name.') });
-  function rename({ name }) {
-    planner.rename(room.id, name);
-    onClose();
-  }
   return (
-    <Sheet title="Rename room" onClose={onClose}>
-      <Form schema={schema} initialValues={{ name: room.name }} onSubmit={rename}>
-        {({ submitForm }) => (
-          <>
-            <TextField
-              name="name"
-              label="Room name"
-              autoFocus
-              selectTextOnFocus
-              onSubmitEditing={submitForm}
-            />
-            <SubmitButton label="Save" />
-          </>
-        )}
-      </Form>
-    </Sheet>
+    <FormSheet
+      title="Rename room"
+      submitLabel="Save"
+      schema={schema}
+      initialValues={{ name: room.name }}
+      onSubmit={({ name }) => planner.rename(room.id, name)}
+      onClose={onClose}
+    >
+      <TextField name="name" label="Room name" autoFocus selectTextOnFocus />
+    </FormSheet>
   );
 }
 
