@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, symlink, unlink } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import path from 'node:path';
 
@@ -19,9 +19,11 @@ export async function claimDataDir(dataDir) {
   const shortcut = path.join(scratch, 'claims');
   const mine = randomBytes(8).toString('hex');
   const holder = createServer((socket) => socket.destroy()).unref();
+  // Not rm(): after its stat of a socket, Node 20's next import stops following symbolic links.
+  const remove = (name) => unlink(path.join(claims, name)).catch(() => {});
   async function release() {
     holder.close();
-    await rm(path.join(claims, mine), { force: true });
+    await remove(mine);
   }
 
   try {
@@ -33,7 +35,7 @@ export async function claimDataDir(dataDir) {
         await release();
         return null;
       }
-      await rm(path.join(claims, other), { force: true });
+      await remove(other);
     }
     return release;
   } finally {

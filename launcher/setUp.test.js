@@ -3,7 +3,7 @@ import { cp, readFile, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { runCli, trialSettings } from '../testing/command.js';
+import { runCli, teachBriefly, trialSettings } from '../testing/command.js';
 import { throwawayFolder } from '../testing/folders.js';
 import { findProgram, inPackage } from './programs.js';
 

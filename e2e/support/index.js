@@ -62,17 +62,17 @@ export const test = base.extend({
   openAs: async ({ browser, playwright, product, errors }, use) => {
     const opened = [];
     await use(async (person, { path = '/app/', audioFile, beforeLoad, ...options } = {}) => {
-      const { permissions = DEVICES } = options;
+      const { baseURL = product.origin, permissions = DEVICES } = options;
       const refuses = DEVICES.some((device) => !permissions.includes(device));
       const ownBrowser = audioFile || refuses;
       const host = ownBrowser
         ? await playwright.chromium.launch(chromiumOptions({ audioFile, refuses }))
         : browser;
       const context = await host.newContext({
-        baseURL: product.origin,
+        baseURL,
         viewport: VIEWPORTS.desktop,
         permissions,
-        storageState: person ? signedInState(product.origin, person) : undefined,
+        storageState: person ? signedInState(baseURL, person) : undefined,
         ...options,
       });
       opened.push(context, ...(ownBrowser ? [host] : []));
