@@ -39,6 +39,8 @@ export const ACTIVITY_LIMITS = {
   createRate: { points: 300, seconds: 3600 },
 };
 
+export const NOT_A_DRAFT_MESSAGE = 'A launched activity cannot be edited, only closed.';
+
 const STATES = ['draft', 'launched', 'closed', 'released'];
 
 /** An activity only moves forward, so of two reports on one the further state is the newer. */

@@ -19,6 +19,12 @@ export const questionsToMark = (questions, answers) =>
     (question) => !isChoice(question) && question.points > 0 && question.id in answers,
   );
 
+/** One question's points for showing, or undefined while they wait for staff. */
+export function pointsEarned(question, { answers, marks }) {
+  if (isChoice(question)) return roundPoints(choiceScore(question, answers[question.id]));
+  return question.id in answers ? marks[question.id] : 0;
+}
+
 /** The `autoScore`, `manualScore` and `state` of submitted answers. Only sums are rounded. */
 export function scoreSubmission({ type, questions }, { answers, marks, late, reviewed }) {
   const earned = questions.filter(isChoice).map((each) => choiceScore(each, answers[each.id]));

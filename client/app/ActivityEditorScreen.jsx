@@ -1,5 +1,37 @@
-import { Screen } from '@/components/Screen';
+import { ActivityForm } from '@/components/activities/ActivityForm';
+import { Fetched } from '@/components/Fetched';
+import { Notice } from '@/components/Notice';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { saveDraft, useBackToActivities, useDraft } from '@/hooks/useActivities';
+import { NOT_A_DRAFT_MESSAGE } from '#rules/activities.js';
 
-export function ActivityEditorScreen() {
-  return <Screen title="Activity" icon="create" />;
+function SavedDraft({ activityId, ...form }) {
+  return (
+    <Fetched query={useDraft(activityId)}>
+      {(draft) =>
+        draft.state === 'draft' ? (
+          <ActivityForm draft={draft} {...form} />
+        ) : (
+          <ScrollBody>
+            <Notice message={NOT_A_DRAFT_MESSAGE} />
+          </ScrollBody>
+        )
+      }
+    </Fetched>
+  );
+}
+
+export function ActivityEditorScreen({ route }) {
+  const { courseId, activityId } = route.params;
+  const goBack = useBackToActivities(courseId);
+  const form = { onSave: (draft) => saveDraft(route.params, draft), onDone: goBack };
+  return (
+    <Screen title={activityId ? 'Edit activity' : 'New activity'} icon="create" onBack={goBack}>
+      {activityId ? (
+        <SavedDraft key={activityId} activityId={activityId} {...form} />
+      ) : (
+        <ActivityForm {...form} />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { AccountSheet } from '@/components/account/AccountSheet';
+import { UnfinishedWork } from '@/components/activities/UnfinishedWork';
 import { Avatar } from '@/components/Avatar';
 import {
   ClassLinkSheet,
@@ -43,6 +44,7 @@ export function CoursesScreen() {
 
   return (
     <Screen title="Courses" icon="school" actions={actions}>
+      <UnfinishedWork />
       <Fetched query={query}>
         {(courses) => (
           <CourseList

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { max, min } from 'date-fns';
+import { isEqual, max, min } from 'date-fns';
 
 import { aboutActivity, byQuestion } from '#rules/activities.js';
 import { answersProblem, tidyAnswers } from '#rules/answers.js';
@@ -75,6 +75,10 @@ async function storeVersion(tx, services, { activity, submission, now }, attempt
 async function submit(tx, services, work) {
   const { activity, input, now } = work;
   const attempt = work.submission ?? (await beginAttempt(tx, services, work));
+  // Two tabs can send one queued tap, each with its own upload of the same file.
+  const sameTap = !attempt.automatic && isEqual(attempt.submittedAt, input.submittedAt);
+  if (sameTap) return ownSubmissionView(activity, attempt);
+
   const answers = tidyAnswers(await checkAnswers(tx, work));
   const { submittedAt, flag } = judgeSubmit(activity, attempt, {
     tappedAt: input.submittedAt,

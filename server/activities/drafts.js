@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { aboutActivity, ACTIVITY_LIMITS, draftSchema, isChoice } from '#rules/activities.js';
+import {
+  aboutActivity,
+  ACTIVITY_LIMITS,
+  draftSchema,
+  isChoice,
+  NOT_A_DRAFT_MESSAGE,
+} from '#rules/activities.js';
 import { aboutCourse } from '#rules/fields.js';
 import { sumPoints } from '#rules/scoring.js';
 
@@ -28,7 +34,7 @@ function columnsOf({ type, title, questions, timeLimitMin, dueAt, target }) {
 
 async function lockDraft(tx, activityId) {
   const { state } = await lockActivity(tx, activityId);
-  if (state !== 'draft') throw conflict('A launched activity cannot be edited, only closed.');
+  if (state !== 'draft') throw conflict(NOT_A_DRAFT_MESSAGE);
 }
 
 export const draftRoutes = [

@@ -144,6 +144,20 @@ test("a file answer must be the student's own, and opens only for them and for g
   assert.equal(await opens(ta), true);
 });
 
+test('one tap is stored once, even when its file was uploaded twice', async () => {
+  const { students, quiz, submit, stored } = await mixedWork();
+  const tappedAt = clock.now();
+  const { answers } = await submit('To grow.', tappedAt);
+  const copy = await upload(students[0], 'célula.png', 'a drawing');
+  await submitAnswers(
+    students[0],
+    quiz,
+    { ...answers, ...inOrder(quiz, [_, _, _, copy]) },
+    tappedAt,
+  );
+  assert.equal((await stored()).versions.length, 1);
+});
+
 /** The deadline has submitted the saved answers, while a tap made in time is still on its way. */
 async function overtakenWork() {
   const work = await mixedWork();

@@ -16,6 +16,7 @@ const countByRoom = (db, activity) =>
     `select room_id, count(*) as assigned,
        count(*) filter (where state = 'in_progress') as working,
        count(*) filter (where state <> 'in_progress') as submitted,
+       count(*) filter (where state = 'submitted') as ungraded,
        coalesce(sum((select count(*) from jsonb_object_keys(answers)))
          filter (where state = 'in_progress'), 0) as answered
      from student_work
@@ -56,6 +57,8 @@ async function progressOf(db, activity) {
     assigned: total('assigned'),
     working: total('working'),
     submitted: total('submitted'),
+    ungraded: total('ungraded'),
+    roomIds: activity.roomIds,
     rooms: rooms.filter((room) => room.roomId),
     tally: activity.type === 'poll' ? await tallyOf(db, activity) : null,
   };

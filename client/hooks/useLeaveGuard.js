@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { askToConfirm } from '@/services/feedback';
+import { warnBeforeUnload } from '@/services/unloadWarning';
+
+const QUESTION = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
+/** Asks before a screen with `unsaved` work is left. */
+export function useLeaveGuard(unsaved) {
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (await askToConfirm(QUESTION)) navigation.dispatch(data.action);
+  });
+  useEffect(() => (unsaved ? warnBeforeUnload() : undefined), [unsaved]);
+}
