@@ -25,7 +25,7 @@ async function findSubmission(db, { activityId, submissionId }) {
 async function withVersions(db, submission) {
   const versions = await db.rows(
     `select id, answers, submitted_at, received_at, automatic, flag, $3 and answers = $2 as counts
-     from submission_versions where submission_id = $1 order by received_at, automatic desc`,
+     from submission_versions where submission_id = $1 order by automatic desc, received_at`,
     [submission.id, submission.answers, submission.state !== 'in_progress'],
   );
   return { ...submission, points: gradeOf(submission), versions };
