@@ -27,3 +27,4 @@ create table push_recipients (
   delivered_at timestamptz,
   primary key (push_id, user_id)
 );
+create index on push_recipients (push_id) where delivered_at is null;

@@ -16,7 +16,7 @@ export function announceReceipts(tx, { bus }, sessionId, rows) {
 /**
  * Sends this process's staff the receipts that changed, in batches. Each batch is read from the
  * database, so it is right whichever server stored what. Returns `refresh(classroom, pushIds)`,
- * which looks at every push when given no ids.
+ * which, given no ids, looks at every push that is not known to have reached everyone.
  */
 export function createReceiptFeed({ db, io, bus, classrooms, log }) {
   const feeds = new WeakMap();
@@ -24,6 +24,7 @@ export function createReceiptFeed({ db, io, bus, classrooms, log }) {
   function openFeed(sessionId) {
     const staff = channels.staff(sessionId);
     const lastSent = new Map();
+    const complete = new Set();
     function isNews(push, room) {
       const [key, receipt] = [`${push.id} ${room.id}`, JSON.stringify(room)];
       if (lastSent.get(key) === receipt) return false;
@@ -33,8 +34,15 @@ export function createReceiptFeed({ db, io, bus, classrooms, log }) {
 
     return gathered(GATHER_MS, async (requests) => {
       if (!io.sockets.adapter.rooms.has(staff)) return lastSent.clear();
-      const pushIds = requests.includes(null) ? null : requests.flat();
-      const pushes = (await readSent(db, { sessionId, pushIds }))
+      const which = requests.includes(null)
+        ? { exceptIds: [...complete].filter((id) => !requests.flat().includes(id)) }
+        : { pushIds: requests.flat() };
+      const current = await readSent(db, { sessionId, ...which });
+      for (const { id, rooms } of current) {
+        if (rooms.every((room) => room.delivered === room.total)) complete.add(id);
+        else complete.delete(id);
+      }
+      const pushes = current
         .map((push) => ({ ...push, rooms: push.rooms.filter((room) => isNews(push, room)) }))
         .filter((push) => push.rooms.length > 0);
       if (pushes.length > 0) io.local.to(staff).emit(PUSH_EVENTS.receipts, { pushes });

@@ -45,7 +45,8 @@ export async function readReceived(db, { sessionId, userId, roomId = null }) {
 const ROOM_RECEIPTS = `select json_agg(json_build_object(
     'id', rooms.id, 'name', rooms.name, 'total', coalesce(total, 0),
     'delivered', coalesce(delivered, 0),
-    'missing', array(select display_name from users where id = any(missing) order by 1)
+    'missing', array(select (select display_name from users where id = missing_id)
+                     from unnest(missing) as missing_id order by 1)
   ) order by position)
   from breakout_rooms as rooms
   left join (
@@ -57,13 +58,13 @@ const ROOM_RECEIPTS = `select json_agg(json_build_object(
   where rooms.id = any(room_ids) and ($3::uuid is null or rooms.id = $3)`;
 
 /** A session's pushes for staff, oldest first, each with a receipt for each of its `rooms`. */
-export async function readSent(db, { sessionId, pushIds = null, roomId = null }) {
+export async function readSent(db, { sessionId, pushIds = null, exceptIds = [], roomId = null }) {
   const pushes = await db.rows(
     `select ${COLUMNS}, (${ROOM_RECEIPTS}) as rooms from ${TABLES}
      where session_id = $1 and ($2::bigint[] is null or pushes.id = any($2))
-       and ($3 is null or $3 = any(room_ids))
+       and ($3 is null or $3 = any(room_ids)) and pushes.id <> all($4)
      order by pushes.id`,
-    [sessionId, pushIds, roomId],
+    [sessionId, pushIds, roomId, exceptIds],
   );
   return pushes.map((push) => ({ ...staffView(push), rooms: push.rooms }));
 }
