@@ -1,6 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { KIND_ICONS } from '@/components/pushes/kinds';
+import { buzz } from '@/services/haptics';
 import { openPanel } from '@/stores/classroom';
 import { markPushesSeen, markPushSeen, useNewestUnseen, useUnseenCount } from '@/stores/pushes';
 import { summaryOf } from '#rules/pushes.js';
@@ -21,12 +25,19 @@ function showAll() {
 export function PushNotice() {
   const push = useNewestUnseen();
   const others = useUnseenCount() - 1;
+  const message = push && `${push.senderName}: ${shortened(summaryOf(push))}`;
+  useEffect(() => {
+    if (!message) return;
+    buzz();
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message, push?.id]);
+
   if (!push) return null;
   return (
     <Notice
       key={push.id}
       icon={KIND_ICONS[push.kind]}
-      message={`${push.senderName}: ${shortened(summaryOf(push))}`}
+      message={message}
       detail={others > 0 && `and ${others} more`}
       action={{ label: 'Open', 'aria-label': 'Open broadcasts', onPress: showAll }}
     >
