@@ -1,3 +1,5 @@
+import { roundPoints } from './scoring.js';
+
 /** What a cell says when it holds no number. None of these is ever shown as 0. */
 const CELL_WORDS = {
   not_assigned: 'Not assigned',
@@ -25,8 +27,6 @@ export function gradeCell({ type, state }, work, { releasedOnly }) {
   return work.points ?? 'not_graded';
 }
 
-const hundredths = (points) => Math.round(points * 100);
-
 /**
  * `{ total, possible }` for one student's `grades`, a cell per activity. Only assigned work is
  * possible, and with `releasedOnly` only released work counts.
@@ -37,8 +37,8 @@ export function totalsOf(activities, grades, { releasedOnly }) {
   activities.forEach(({ state, totalPoints }, index) => {
     const cell = grades[index];
     if (cell === 'not_assigned' || (releasedOnly && state !== 'released')) return;
-    possible += hundredths(totalPoints);
-    if (typeof cell === 'number') total += hundredths(cell);
+    possible += totalPoints;
+    if (typeof cell === 'number') total += cell;
   });
-  return { total: total / 100, possible: possible / 100 };
+  return { total: roundPoints(total), possible: roundPoints(possible) };
 }

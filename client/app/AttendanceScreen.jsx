@@ -7,12 +7,12 @@ import { whenText } from '@/utils/wording';
 
 export function AttendanceScreen({ route }) {
   const query = useAttendance(route.params.sessionId);
-  const session = query.data?.session;
+  const { session, judgedFrom } = query.data ?? {};
   const goBack = useGoBack(session && 'Course', session && { courseId: session.courseId });
   return (
     <Screen
       title="Attendance"
-      subtitle={session && `${session.courseTitle} · ${whenText(session.startsAt)}`}
+      subtitle={session && `${session.courseTitle} · ${whenText(judgedFrom ?? session.startsAt)}`}
       icon="checkmark-done"
       onBack={goBack}
     >

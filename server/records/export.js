@@ -23,7 +23,7 @@ function gradebookCsv({ activities, sessions, students }, moments) {
     ...activities.map(({ title, totalPoints }) => `${title} (${pointsText(totalPoints)})`),
     'Total',
     'Possible',
-    ...sessions.map(({ startsAt }) => `Participation ${moments.format(startsAt)}`),
+    ...sessions.map(({ heldAt }) => `Participation ${moments.format(heldAt)}`),
   ];
   const rows = students.map(({ name, email, grades, total, possible, participation }) => [
     name,

@@ -1,4 +1,4 @@
-import { enrolledAfter } from '#rules/attendance.js';
+import { classTime, enrolledAfter } from '#rules/attendance.js';
 import { aboutCourse } from '#rules/fields.js';
 import { gradeCell, totalsOf } from '#rules/gradebook.js';
 
@@ -41,7 +41,7 @@ async function readActivities(db, courseId, studentIds) {
 /** The classes that have gone live, each with the students' `contributions`, by place. */
 async function readSessions(db, courseId, studentIds) {
   const sessions = await db.rows(
-    `select * from sessions where course_id = $1 and state <> 'scheduled' order by starts_at, id`,
+    `select * from sessions where course_id = $1 and state <> 'scheduled' order by went_live_at`,
     [courseId],
   );
   const contributions = await countContributions(db, sessions, studentIds);
@@ -64,7 +64,10 @@ export async function readGradebook(db, actor) {
   return {
     ownOnly,
     activities: activities.map(({ work, ...activity }) => activity),
-    sessions: sessions.map(({ id, startsAt }) => ({ id, startsAt })),
+    sessions: sessions.map((session) => ({
+      id: session.id,
+      heldAt: new Date(classTime(session).from),
+    })),
     students: students.map(({ enrolledAt, ...student }, place) => {
       const grades = activities.map((activity) => gradeCell(activity, activity.work[place], sight));
       const participation = sessions.map((session) =>

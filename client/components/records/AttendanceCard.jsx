@@ -10,13 +10,17 @@ import { SPACE } from '@/constants/theme';
 import { clockText, countOf } from '@/utils/wording';
 import { TOP_PARTICIPATION } from '#rules/participation.js';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const countsText = ({ talkSeconds, chatCount, handRaises, responses }) =>
   [
     `Talk time ${talkSeconds === null ? 'not measured' : clockText(talkSeconds)}`,
     countOf(chatCount, 'message'),
     countOf(handRaises, 'hand raise'),
     countOf(responses, 'response'),
-  ].join(' · ');
+  ]
+    .map((count) => count.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
 
 export function AttendanceCard({ student: { userId, name, status, minutes, participation } }) {
   return (

@@ -9,6 +9,7 @@ import { AttendanceChart } from '@/components/records/AttendanceChart';
 import { NoStudents } from '@/components/records/NoStudents';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { countOf, whenText } from '@/utils/wording';
 import { ATTENDANCE } from '#rules/attendance.js';
 import { MINUTE } from '#rules/limits.js';
@@ -20,6 +21,7 @@ const THRESHOLDS =
 
 function Summary({ report: { provisional, ownOnly, judgedFrom, judgedTo, students } }) {
   const minutes = Math.round((Date.parse(judgedTo) - Date.parse(judgedFrom)) / MINUTE);
+  const [from, length] = [whenText(judgedFrom, 'p'), countOf(minutes, 'minute')];
   return (
     <Stack gap="large">
       {provisional && (
@@ -33,7 +35,9 @@ function Summary({ report: { provisional, ownOnly, judgedFrom, judgedTo, student
           {!ownOnly && <AttendanceChart students={students} />}
           <Stack gap="tight" style={styles.explanation}>
             <Text variant="cardTitle" color="berry">
-              {whenText(judgedFrom, 'p')} to {whenText(judgedTo, 'p')}, {countOf(minutes, 'minute')}
+              {provisional
+                ? `From ${from}, ${length} so far`
+                : `${from} to ${whenText(judgedTo, 'p')}, ${length}`}
             </Text>
             <Text variant="secondary" color="muted">
               {students.some((student) => student.status === 'not_held')
@@ -48,6 +52,7 @@ function Summary({ report: { provisional, ownOnly, judgedFrom, judgedTo, student
 }
 
 export function AttendanceReport({ report }) {
+  const pullToRefresh = usePullToRefresh();
   if (report.session.state === 'scheduled') {
     return (
       <BlankSlate
@@ -60,6 +65,7 @@ export function AttendanceReport({ report }) {
   if (report.students.length === 0) return <NoStudents />;
   return (
     <CardGrid
+      {...pullToRefresh}
       tabIndex={0}
       data={report.students}
       keyExtractor={(student) => student.userId}

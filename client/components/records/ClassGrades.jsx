@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { GradeTable } from '@/components/records/GradeTable';
@@ -9,17 +9,22 @@ import { SPACE } from '@/constants/theme';
 import { useGradebookExport } from '@/hooks/useRecords';
 import { countOf } from '@/utils/wording';
 
+const SHORT_SCREEN = 500;
+
 export function ClassGrades({ course, gradebook }) {
   const { students, activities } = gradebook;
   const exporting = useGradebookExport(course);
+  const short = useWindowDimensions().height < SHORT_SCREEN;
   if (students.length === 0) return <NoStudents />;
   return (
-    <Stack grow gap="small" style={styles.page}>
-      <Row>
-        <Text variant="label" style={styles.counts}>
-          {countOf(students.length, 'student')} ·{' '}
-          {countOf(activities.length, 'activity', 'activities')}
-        </Text>
+    <Stack grow gap="small" style={[styles.page, short && styles.toolsBeside]}>
+      <Row style={short && styles.atTop}>
+        {!short && (
+          <Text variant="label" style={styles.counts}>
+            {countOf(students.length, 'student')} ·{' '}
+            {countOf(activities.length, 'activity', 'activities')}
+          </Text>
+        )}
         <Button
           compact
           label="Export CSV"
@@ -35,5 +40,7 @@ export function ClassGrades({ course, gradebook }) {
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.medium },
+  toolsBeside: { flexDirection: 'row-reverse' },
+  atTop: { alignSelf: 'flex-start' },
   counts: { flex: 1 },
 });

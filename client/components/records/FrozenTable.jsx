@@ -14,15 +14,15 @@ function sizesFor(width, fontScale) {
   return {
     heading: 64 * fontScale,
     row: 48 * fontScale,
-    frozen: Math.min((roomy ? 260 : 124) * fontScale, width / 2),
-    column: (roomy ? 128 : 96) * fontScale,
+    frozen: Math.min((roomy ? 260 : 116) * fontScale, width / 2),
+    column: 108 * fontScale,
   };
 }
 
-/** `[from, to]`: the items that fill `room` from `first` on, with `spare` more on each side. */
-function rangeInView({ first, room, size, count, spare }) {
+/** `[from, to]`: the items that fill `room` past `scrolled`, with `spare` more on each side. */
+function rangeInView({ scrolled, room, size, count, spare }) {
   const shown = Math.ceil(room / size) + 1;
-  const to = Math.min(count, first + shown + spare);
+  const to = Math.min(count, Math.round(scrolled / size) + shown + spare);
   return [Math.max(0, to - shown - 2 * spare), to];
 }
 
@@ -79,23 +79,24 @@ export function FrozenTable({ label, items, keyOf, frozen, columns }) {
   const [{ width, height }, onLayout] = useSize();
   const { fontScale } = useWindowDimensions();
   const sizes = useMemo(() => sizesFor(width, fontScale), [width, fontScale]);
-  const [firstRow, setFirstRow] = useState(0);
-  const [firstColumn, setFirstColumn] = useState(0);
+  const [scrolledX, setScrolledX] = useState(0);
+  const [scrolledY, setScrolledY] = useState(0);
 
+  // In whole cells, so that the scrolling in between redraws nothing.
   function onMove({ x, y }) {
-    if (x !== undefined) setFirstColumn(Math.floor(x / sizes.column));
-    if (y !== undefined) setFirstRow(Math.floor(y / sizes.row));
+    if (x !== undefined) setScrolledX(x - (x % sizes.column));
+    if (y !== undefined) setScrolledY(y - (y % sizes.row));
   }
 
   const [top, bottom] = rangeInView({
-    first: firstRow,
+    scrolled: scrolledY,
     room: height - sizes.heading,
     size: sizes.row,
     count: items.length,
     spare: SPARE_ROWS,
   });
   const [from, to] = rangeInView({
-    first: firstColumn,
+    scrolled: scrolledX,
     room: width - sizes.frozen,
     size: sizes.column,
     count: columns.length,

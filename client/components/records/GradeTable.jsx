@@ -66,11 +66,11 @@ const columnsOf = ({ activities, sessions }) => [
   ...activities.map(({ id, title, totalPoints }, index) =>
     column(id, title, pointsText(totalPoints), (student) => student.grades[index]),
   ),
-  ...sessions.map(({ id, startsAt }, index) =>
+  ...sessions.map(({ id, heldAt }, index) =>
     column(
       id,
       'Participation',
-      whenText(startsAt, 'd MMM, p'),
+      whenText(heldAt, 'd MMM, p'),
       (student) => student.participation[index],
     ),
   ),

@@ -66,10 +66,10 @@ export function OwnGrades({ gradebook: { activities, sessions, students } }) {
         title="Your participation"
         note="Each class gets a score from your talk time, messages, raised hands and responses."
       >
-        {sessions.map(({ id, startsAt }, index) => (
+        {sessions.map(({ id, heldAt }, index) => (
           <Entry
             key={id}
-            title={whenText(startsAt)}
+            title={whenText(heldAt)}
             cell={participation[index]}
             outOf={TOP_PARTICIPATION}
           />
