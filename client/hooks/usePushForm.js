@@ -1,7 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { showFailure } from '@/services/feedback';
 import { sendDraft, usePushDraft } from '@/stores/pushDraft';
 import { pushContentSchema } from '#rules/pushes.js';
+
+const SAFE_TO_RETRY = 'Send it again. Nobody will get it twice.';
 
 /** Sends the draft to these rooms. `problem` says why the last try failed, until something changes. */
 export function usePushForm(roomIds, onSent) {
@@ -10,6 +13,11 @@ export function usePushForm(roomIds, onSent) {
   const [failed, setFailed] = useState(null);
   const content = { roomIds, body, fileUrl: file?.fileUrl };
   const version = JSON.stringify(content);
+  const showing = useRef(false);
+  useEffect(() => {
+    showing.current = true;
+    return () => void (showing.current = false);
+  }, []);
 
   async function submit() {
     setFailed(null);
@@ -17,8 +25,10 @@ export function usePushForm(roomIds, onSent) {
     try {
       await sendDraft(pushContentSchema.validateSync(content));
       onSent();
-    } catch ({ message }) {
-      setFailed({ message, version });
+    } catch ({ message, transient }) {
+      setFailed({ version, problem: { message, detail: transient && SAFE_TO_RETRY } });
+      if (!showing.current)
+        showFailure({ message: `Your broadcast may not have gone. ${message}` });
     }
     setSending(false);
   }
@@ -27,7 +37,7 @@ export function usePushForm(roomIds, onSent) {
     body,
     sending,
     awaitingFile: Boolean(upload?.picked),
-    problem: failed?.version === version ? failed.message : null,
+    problem: failed?.version === version ? failed.problem : null,
     submit,
   };
 }

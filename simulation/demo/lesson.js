@@ -3,7 +3,7 @@ import { CLASS_EVENTS } from '#rules/classroom.js';
 import { createQuiz } from '../activities.js';
 import { SimulatedStudent } from '../student.js';
 
-const NAMES = `Amara Bao Carlos Dalia Emeka Freya Gustavo Hana Idris Jun Kavya Luca Mei Noor Oskar
+const NAMES = `Amara Bao Carlos Dalia Emeka Freya Gil Hana Idris Jun Kavya Luca Mei Noor Oskar
   Priya Quinn Rafael Sofia Tariq Uma Viktor Wanjiru`.split(/\s+/);
 const MEMBERS_IN_LOBBY = 4;
 
@@ -44,12 +44,15 @@ const recall = ({ prompt, options }) =>
  * and one unverified guest still wait in the lobby. `ownStudent` is an account for a real person.
  */
 export async function stageLesson(school, options) {
-  const { course, instructor, students } = await school.openCourse({
-    title: 'Biology 101 (demo)',
-    teacher: 'Demo Instructor',
-    students: ['Demo Student', ...NAMES.map(simulated)],
-  });
-  const [ownStudent, ...members] = students;
+  const instructor = await school.signUp('Demo Instructor', 'instructor@demo.example');
+  const course = await instructor.post('/courses', { title: 'Biology 101 (demo)', term: 'Demo' });
+  async function enrol(displayName, mailName) {
+    const student = await school.signUp(displayName, `${mailName.toLowerCase()}@demo.example`);
+    await student.post('/courses/join', { joinCode: course.joinCode });
+    return student;
+  }
+  const ownStudent = await enrol('Demo Student', 'student');
+  const members = await Promise.all(NAMES.map((name) => enrol(simulated(name), name)));
   const quiz = await createQuiz({ instructor, course }, QUIZ);
   const session = await instructor.post(`/courses/${course.id}/sessions`, { durationMin: 60 });
 

@@ -11,7 +11,9 @@ export function FileRow({ name, detail, children }) {
     <Row style={styles.row}>
       <Icon name="document-text" size={24} color="title" />
       <Stack grow gap="tight">
-        <Text variant="label">{name}</Text>
+        <Text variant="label" style={styles.name}>
+          {name}
+        </Text>
         <Text variant="caption" color="muted">
           {detail}
         </Text>
@@ -23,4 +25,5 @@ export function FileRow({ name, detail, children }) {
 
 const useStyles = themed((colors) => ({
   row: { padding: SPACE.small, borderRadius: RADIUS.control, backgroundColor: colors.well },
+  name: { textAlign: 'left' },
 }));

@@ -28,13 +28,14 @@ function MessageForm({ roomIds, onSent }) {
     <>
       <Input
         multiline
+        scrollEnabled={false}
         label="Message"
         placeholder="Instructions, a question or a link"
         value={body}
         onChangeText={setDraftBody}
       />
       <DraftAttachment />
-      {problem && <Notice tone="danger" message={problem} />}
+      {problem && <Notice tone="danger" {...problem} />}
       <Button label="Send" icon="send" busy={sending} disabled={awaitingFile} onPress={submit} />
     </>
   );

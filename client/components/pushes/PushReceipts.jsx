@@ -35,11 +35,14 @@ function RoomRecipients({ name, people }) {
   );
 }
 
+const isComplete = (room) => room.delivered === room.total;
+
 function EveryRecipient({ push }) {
+  const waitingFirst = [...push.rooms].sort((a, b) => isComplete(a) - isComplete(b));
   return (
     <Fetched query={useRecipients(push)}>
       {(people) =>
-        push.rooms.map(({ id, name }) => (
+        waitingFirst.map(({ id, name }) => (
           <RoomRecipients key={id} name={name} people={people.filter((one) => one.roomId === id)} />
         ))
       }

@@ -27,19 +27,17 @@ export function PushesPanel() {
 
   return (
     <>
-      {maySend && roomsAreOpen && (
-        <Button
-          label="New broadcast"
-          icon="add"
-          style={styles.compose}
-          onPress={() => setComposing(true)}
-        />
-      )}
       <FlatList
         tabIndex={0}
         data={pushes}
         renderItem={renderPush}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          maySend &&
+          roomsAreOpen && (
+            <Button compact label="New broadcast" icon="add" onPress={() => setComposing(true)} />
+          )
+        }
         ListEmptyComponent={
           <BlankSlate
             icon="megaphone-outline"
@@ -53,7 +51,4 @@ export function PushesPanel() {
   );
 }
 
-const styles = StyleSheet.create({
-  compose: { marginHorizontal: SPACE.medium },
-  list: { gap: SPACE.medium, padding: SPACE.medium },
-});
+const styles = StyleSheet.create({ list: { gap: SPACE.medium, padding: SPACE.medium } });

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -8,8 +8,11 @@ import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { roomsText } from '#rules/pushes.js';
 
-// Half a row shows that there are more.
-const VISIBLE_ROWS = 3.5;
+const ROW_HEIGHT = TARGET + SPACE.small;
+
+/** About a fifth of the screen. The half row shows that there are more. */
+const heightOn = ({ height }) =>
+  (Math.max(1, Math.floor(height / 5 / ROW_HEIGHT)) + 0.5) * ROW_HEIGHT;
 
 function choiceText(rooms, chosen) {
   if (chosen.length === 0) return 'Choose rooms';
@@ -21,6 +24,7 @@ function choiceText(rooms, chosen) {
 /** Picks any of `rooms`. Chips sit in fixed cells, so that ticking one moves no other. */
 export function RoomChips({ rooms, chosen, onChange }) {
   const styles = useStyles();
+  const maxHeight = heightOn(useWindowDimensions());
   const toggle = (room) =>
     onChange(chosen.includes(room) ? chosen.filter((other) => other !== room) : [...chosen, room]);
   return (
@@ -35,7 +39,7 @@ export function RoomChips({ rooms, chosen, onChange }) {
       <ScrollView
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        style={styles.well}
+        style={[styles.well, { maxHeight }]}
         contentContainerStyle={styles.cells}
       >
         {rooms.map((room) => (
@@ -50,11 +54,7 @@ export function RoomChips({ rooms, chosen, onChange }) {
 
 const useStyles = themed((colors) => ({
   choice: { flex: 1 },
-  well: {
-    maxHeight: VISIBLE_ROWS * (TARGET + SPACE.small) + SPACE.tight,
-    borderRadius: RADIUS.header,
-    backgroundColor: colors.well,
-  },
+  well: { borderRadius: RADIUS.header, backgroundColor: colors.well },
   cells: { flexDirection: 'row', flexWrap: 'wrap', padding: 2 },
   cell: { width: '33.33%', paddingVertical: SPACE.tight, paddingHorizontal: 2 },
 }));
