@@ -15,8 +15,7 @@ import { VerifySheet } from '@/components/account/VerifySheet';
 import { FaultBoundary } from '@/components/FaultBoundary';
 import { FeedbackHost } from '@/components/FeedbackHost';
 import { useSubmissionQueue } from '@/hooks/useSubmissionQueue';
-import { refreshUser } from '@/services/account';
-import { clearFeedback } from '@/services/feedback';
+import { refreshUser, trackVisit } from '@/services/account';
 import { queryClient } from '@/services/queries';
 import { connectAs } from '@/services/socket';
 import { useAccount } from '@/stores/account';
@@ -24,11 +23,6 @@ import { useAccount } from '@/stores/account';
 const FONT_FILES = { Fredoka_300Light, Fredoka_400Regular, Fredoka_500Medium, Fredoka_700Bold };
 
 SplashScreen.preventAutoHideAsync();
-
-function clearTraces() {
-  queryClient.clear();
-  clearFeedback();
-}
 
 /** Stays mounted when a guest verifies and their token changes, so that their class goes on. */
 function SignedInApp() {
@@ -38,7 +32,7 @@ function SignedInApp() {
     refreshUser();
     return connectAs(token);
   }, [token]);
-  useEffect(() => clearTraces, []);
+  useEffect(() => trackVisit(), []);
   useSubmissionQueue();
   return (
     <>

@@ -3,13 +3,17 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE, WIDTHS } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
 
-const columnsFor = (width) =>
-  1 + [WIDTHS.twoColumns, WIDTHS.threeColumns].filter((step) => width >= step).length;
+function columnsFor(width, minCardWidth) {
+  const steps = minCardWidth
+    ? [2 * minCardWidth, 3 * minCardWidth]
+    : [WIDTHS.twoColumns, WIDTHS.threeColumns];
+  return 1 + steps.filter((step) => width >= step).length;
+}
 
 /** A FlatList of `renderCard(item)`, in one, two or three columns by its own width. */
-export function CardGrid({ renderCard, ...listProps }) {
+export function CardGrid({ renderCard, minCardWidth, ...listProps }) {
   const [{ width }, onLayout] = useSize();
-  const columns = columnsFor(width);
+  const columns = columnsFor(width, minCardWidth);
   return (
     <View style={styles.frame} onLayout={onLayout}>
       <FlatList

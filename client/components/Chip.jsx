@@ -6,13 +6,13 @@ import { SPACE, TARGET } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 
 /** One of several options: a checkbox, unless given `role="radio"`. */
-export function Chip({ label, selected = false, role = 'checkbox', ...props }) {
+export function Chip({ label, selected = false, role = 'checkbox', style, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
       aria-checked={selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >
       {selected && <Icon name="checkmark" size={16} color="onFill" />}

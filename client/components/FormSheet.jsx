@@ -1,21 +1,55 @@
+import { useState } from 'react';
+
 import { Form, SubmitButton } from '@/components/Form';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 
-/** A Sheet holding one Form, which closes once `onSubmit` succeeds. `footer` follows the button. */
-export function FormSheet({ title, submitLabel, onSubmit, onClose, footer, children, ...form }) {
+/**
+ * A Sheet holding one Form, which closes once `onSubmit` succeeds. It asks before dropping changes,
+ * unless they are `quickToRetype`. `footer` follows the submit button.
+ */
+export function FormSheet({
+  title,
+  submitLabel,
+  onSubmit,
+  onClose,
+  quickToRetype,
+  footer,
+  children,
+  ...form
+}) {
+  const [askedAbout, setAskedAbout] = useState(null);
+
   async function submit(values) {
     await onSubmit(values);
     onClose();
   }
+
+  // The question sits in the sheet, because iOS shows one modal at a time.
+  const footerFor = (values) => (
+    <>
+      {askedAbout === values && (
+        <Notice
+          message="Close without saving?"
+          action={{ label: 'Discard', kind: 'quiet', onPress: onClose }}
+        />
+      )}
+      <SubmitButton label={submitLabel} />
+      {footer}
+    </>
+  );
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Form onSubmit={submit} {...form}>
-        <>
+    <Form onSubmit={submit} {...form}>
+      {({ dirty, values }) => (
+        <Sheet
+          title={title}
+          footer={footerFor(values)}
+          onClose={dirty && !quickToRetype ? () => setAskedAbout(values) : onClose}
+        >
           {children}
-          <SubmitButton label={submitLabel} />
-          {footer}
-        </>
-      </Form>
-    </Sheet>
+        </Sheet>
+      )}
+    </Form>
   );
 }

@@ -4,9 +4,11 @@ import { TextInput } from 'react-native';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { FONTS, RADIUS, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themed, useColors } from '@/hooks/useTheme';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="secondary" color="danger">

@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themed } from '@/hooks/useTheme';
 
 const TONES = {
@@ -19,6 +20,7 @@ const TONES = {
 export function Notice({ message, detail, tone = 'notice', icon, action, style, children }) {
   const styles = useStyles();
   const { color } = TONES[tone];
+  useAnnouncement(message);
   return (
     <Row wrap style={[styles.banner, styles[tone], style]}>
       <Icon name={icon ?? TONES[tone].icon} color={color} />
@@ -45,7 +47,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'flex-end',
     paddingVertical: SPACE.tight,
     paddingLeft: SPACE.medium,
-    paddingRight: SPACE.tight,
+    paddingRight: SPACE.small,
     borderRadius: RADIUS.header,
     borderLeftWidth: 4,
   },

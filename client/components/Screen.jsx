@@ -8,10 +8,8 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/theme';
+import { RADIUS, ROOMY_HEIGHT, SHADOW, SPACE, WIDTHS } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
-
-const ROOMY_HEIGHT = 600;
 
 /** A page: the blob, a header card with `actions` at its end, and the rest for `children`. */
 export function Screen({ title, subtitle, icon, onBack, actions, children }) {

@@ -2,18 +2,21 @@ import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Stack';
+import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/theme';
+import { RADIUS, ROOMY_HEIGHT, SHADOW, SPACE, WIDTHS } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 
 /**
  * Open while mounted: a sheet from the bottom on phones, a dialog on wide screens. A tap outside
- * does not close it, so that typing is never lost by accident.
+ * does not close it, so that typing is never lost by accident. The `footer` stays in view while the
+ * rest scrolls, where the screen is tall enough.
  */
-export function Sheet({ title, onClose, children }) {
+export function Sheet({ title, onClose, footer, children }) {
   const styles = useStyles();
-  const wide = useWindowDimensions().width >= WIDTHS.twoColumns;
+  const { width, height } = useWindowDimensions();
+  const wide = width >= WIDTHS.twoColumns;
+  const pinned = Boolean(footer) && height >= ROOMY_HEIGHT;
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -33,7 +36,9 @@ export function Sheet({ title, onClose, children }) {
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
+            {!pinned && footer}
           </ScrollView>
+          {pinned && <Stack style={styles.footer}>{footer}</Stack>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -53,5 +58,11 @@ const useStyles = themed((colors) => ({
   dialog: { width: 520, borderRadius: RADIUS.sheet },
   header: { paddingTop: SPACE.medium, paddingLeft: SPACE.gutter, paddingRight: SPACE.medium },
   title: { flex: 1 },
+  footer: {
+    padding: SPACE.gutter,
+    paddingTop: SPACE.large,
+    borderTopWidth: 1,
+    borderTopColor: colors.track,
+  },
   body: { gap: SPACE.large, padding: SPACE.gutter, paddingTop: SPACE.small },
 }));

@@ -123,3 +123,4 @@ export const SHADOW = {
 };
 export const TARGET = 44;
 export const WIDTHS = { twoColumns: 768, splitSignIn: 928, threeColumns: 1200, page: 1320 };
+export const ROOMY_HEIGHT = 600;

@@ -1,6 +1,9 @@
 import { ACCOUNTS } from '@/config/endpoints/accounts';
 import { api } from '@/services/api';
 import { leadSignInTo } from '@/services/appLinks';
+import { clearFeedback } from '@/services/feedback';
+import { queryClient } from '@/services/queries';
+import { listen } from '@/services/socket';
 import { forgetSignIn, rememberSignIn, useAccount } from '@/stores/account';
 import { originIn, sessionIdIn } from '#rules/addresses.js';
 
@@ -27,7 +30,19 @@ export function signOut() {
   const headers = { Authorization: `Bearer ${useAccount.getState().token}` };
   api.post(ACCOUNTS.signOut, {}, { headers }).catch(() => {});
   forgetSignIn();
-  leadSignInTo();
+}
+
+/** Call on signing in. The function that it returns wipes what the account leaves behind. */
+export function trackVisit() {
+  let accepted = false;
+  const stopListening = listen('connect', () => (accepted = true));
+  return () => {
+    stopListening();
+    queryClient.clear();
+    clearFeedback();
+    // A link that was opened with an expired token still leads on after the next sign-in.
+    if (accepted && !useAccount.getState().token) leadSignInTo();
+  };
 }
 
 export async function chooseServer({ address }) {

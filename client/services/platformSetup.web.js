@@ -6,6 +6,7 @@ const { onFill, brandFill } = PALETTES.light;
 // The focus ring has two tones, so that it shows on cards, on the bars and on the stage alike.
 const PAGE_STYLES = `
   :root { color-scheme: light dark; }
+  iframe { color-scheme: light; } /* Otherwise a see-through page gets a white ground. */
   :focus-visible {
     outline: 2px solid ${onFill};
     box-shadow: 0 0 0 4px ${brandFill} !important;

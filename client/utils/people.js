@@ -12,7 +12,9 @@ export function initialsOf(name) {
     .toUpperCase();
 }
 
-export const byName = (a, b) => a.name.localeCompare(b.name, undefined, { numeric: true });
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+export const byName = (a, b) => collator.compare(a.name, b.name);
 
 const withoutAccents = (text) =>
   text

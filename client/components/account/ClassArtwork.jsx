@@ -55,7 +55,7 @@ function Figure({ shirt, skin, hair, hand }) {
 export function ClassArtwork() {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 372 284">
-      <Rect x={26} y={22} width={320} height={252} rx={24} fill={ink.stage} />
+      <Rect x={26} y={22} width={320} height={252} rx={24} fill={ink.tile} />
       <Rect x={38} y={34} width={296} height={146} rx={15} fill={ink.page} />
       <Rect
         x={168}

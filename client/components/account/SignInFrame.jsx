@@ -47,7 +47,7 @@ export function SignInFrame({ title, children }) {
             </View>
             {wide && (
               <Text variant="strong" color="onFill" centered>
-                A video meeting with a front of class
+                A video meeting that works like a classroom
               </Text>
             )}
           </View>

@@ -35,6 +35,7 @@ export function CreateCourseSheet({ onClose }) {
 export function JoinCourseSheet({ onClose }) {
   return (
     <FormSheet
+      quickToRetype
       title="Join a course"
       submitLabel="Join"
       schema={joinCourseSchema}
@@ -57,6 +58,7 @@ export function ClassLinkSheet({ onClose }) {
   const navigation = useNavigation();
   return (
     <FormSheet
+      quickToRetype
       title="Visit a class"
       submitLabel="Open"
       schema={classLinkSchema}

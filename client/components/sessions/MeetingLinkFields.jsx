@@ -1,7 +1,8 @@
-import { useField } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 
 import { LinkField } from '@/components/Fields';
+import { FieldError } from '@/components/Input';
 import { Toggle } from '@/components/Toggle';
 
 /** A course's remembered links as the text of the form's fields. */
@@ -57,4 +58,11 @@ export function MeetingLinkFields({ remembered }) {
       )}
     </>
   );
+}
+
+/** For beside the submit button, since the link at fault may be scrolled out of view. */
+export function MeetingLinkReminder() {
+  const { errors, touched } = useFormikContext();
+  const marked = errors.meetingLinks && touched.meetingLinks?.url;
+  return <FieldError message={marked && 'One of the links needs correcting.'} />;
 }

@@ -28,7 +28,7 @@ function Actions({ course, session }) {
   const { open, start, starting, cancel } = useSessionActions(session);
   const attendance = {
     label: 'Attendance',
-    icon: 'stats-chart',
+    icon: 'stats-chart-outline',
     onPress: () => open('Attendance'),
   };
   const share = (
@@ -44,7 +44,11 @@ function Actions({ course, session }) {
     return (
       <>
         <Action {...attendance} />
-        <Action label="Class notes" icon="document-text" onPress={() => open('ClassNotes')} />
+        <Action
+          label="Class notes"
+          icon="document-text-outline"
+          onPress={() => open('ClassNotes')}
+        />
       </>
     );
   }

@@ -3,7 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/Input';
-import { MeetingLinkFields, typedLinks } from '@/components/sessions/MeetingLinkFields';
+import {
+  MeetingLinkFields,
+  MeetingLinkReminder,
+  typedLinks,
+} from '@/components/sessions/MeetingLinkFields';
 import { createSession } from '@/services/courses';
 import { showToast } from '@/services/feedback';
 import { nextFullHour } from '@/utils/time';
@@ -32,6 +36,7 @@ export function SessionSheet({ course, latest, startsNow, onClose }) {
         durationMin: latest?.durationMin ?? USUAL_MINUTES,
         meetingLinks: latest?.meetingKind === 'linked' ? typedLinks(course.meetingLinks) : null,
       }}
+      footer={<MeetingLinkReminder />}
       onSubmit={save}
       onClose={onClose}
     >
