@@ -23,8 +23,9 @@ import {
   runnerPath,
   sumOption,
 } from './support/activities.js';
-import { classPath, enterClass, openClassPanel } from './support/classroom.js';
+import { classPath, enterClass, openClassPanel, pressControl } from './support/classroom.js';
 import { expect, expectAccessible, test, VIEWPORTS } from './support/index.js';
+import { expectToSee } from './support/media.js';
 
 const phone = { viewport: VIEWPORTS.phone };
 
@@ -61,6 +62,9 @@ test('acceptance 08: seven right answers score 7, which the student sees only af
   await buttonIn(ada, `Open ${quiz.title}`).click();
   for (let number = 1; number <= 10; number++) await sumOption(ada, number, number > 3).click();
   await expectAccessible(ada);
+  await pressControl(teacher, 'Camera');
+  await expectToSee(ada, instructor);
+  await pressControl(teacher, 'Camera');
   await buttonIn(ada, 'Submit').click();
   await expect(ada.getByRole('region', { name: 'Activities' })).toBeHidden();
   await expect(tray).toContainText('1 of 1 submitted');

@@ -50,7 +50,7 @@ export function judgeSubmit(activity, attempt, { tappedAt, now, unchanged }) {
 }
 
 /** A timed activity launched in a live class is not homework: its limit also runs from launch. */
-const classTimerEnd = (activity) =>
+export const classTimerEnd = (activity) =>
   activity.sessionId ? timeOf(activity.launchedAt) + limitMs(activity) : Infinity;
 
 /** The moment as of which a launched activity has closed by itself, or null while it is open. */

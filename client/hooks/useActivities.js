@@ -9,7 +9,13 @@ import { countOf } from '@/utils/wording';
 import { GRACE_MS } from '#rules/attempts.js';
 import { SECOND } from '#rules/limits.js';
 
-export const useActivityList = (courseId) => useResource(ACTIVITIES.ofCourse(courseId));
+// Only staff get counts, which change with no event to say so.
+const hasMovingCounts = (activity) => activity.state === 'launched' && 'submitted' in activity;
+
+export const useActivityList = (courseId) =>
+  useResource(ACTIVITIES.ofCourse(courseId), {
+    refetchInterval: ({ state }) => Boolean(state.data?.some(hasMovingCounts)) && 15 * SECOND,
+  });
 
 /** Leads to Courses while the course is not known. */
 export const useBackToActivities = (courseId) =>

@@ -1,6 +1,8 @@
+import { serverNow } from '@/services/serverClock';
 import { isSubmitted } from '@/utils/answerSheet';
 import { countOf, whenText } from '@/utils/wording';
 import { ACTIVITY_TYPES } from '#rules/activities.js';
+import { hasRunOut } from '#rules/attempts.js';
 import { SECOND } from '#rules/limits.js';
 
 /** Labels by value, as the options of a ChipChoice. */
@@ -52,21 +54,24 @@ export const factsOf = ({ type, questionCount, totalPoints, timeLimitMin, dueAt 
   ].filter(Boolean);
 
 /** Where a student stands with an activity, as the props of a Badge. */
-export function ownBadge({ state, totalPoints, submission, queued }) {
+export function ownBadge(activity) {
+  const { state, totalPoints, submission, queued } = activity;
   if (queued) return { label: 'Waiting to send', icon: 'cloud-offline', tone: 'warning' };
   if (submission?.state === 'graded') {
     return { label: scoreText(submission.points, totalPoints), icon: 'ribbon', tone: 'brand' };
   }
-  if (isSubmitted(submission)) return { label: 'Submitted', icon: 'checkmark', tone: 'success' };
+  if (isSubmitted(submission) || (submission && hasRunOut(activity, submission, serverNow()))) {
+    return { label: 'Submitted', icon: 'checkmark', tone: 'success' };
+  }
   if (submission) return { label: 'In progress', icon: 'pencil', tone: 'info' };
   return state === 'launched' ? { label: 'To do', tone: 'berry' } : { label: 'Not submitted' };
 }
 
 /** The same for graders, from a row of the submissions list. */
-export function submissionBadge({ type, state, totalPoints }, row) {
-  if (row.state === 'submitted' && type !== 'poll') {
+export function submissionBadge(activity, row) {
+  if (row.state === 'submitted' && activity.type !== 'poll') {
     return { label: 'Needs grading', icon: 'create', tone: 'berry' };
   }
-  if (!row.state && state === 'launched') return { label: 'Not started' };
-  return ownBadge({ state, totalPoints, submission: row.state && row });
+  if (!row.state && activity.state === 'launched') return { label: 'Not started' };
+  return ownBadge({ ...activity, submission: row.state && row });
 }

@@ -59,7 +59,8 @@ export function phaseOf(sheet, now) {
   if (!activity.questions) return isOpen(activity, now) ? 'unstarted' : 'missed';
   if (!hasRunOut(activity, activity.submission, now)) return 'open';
   if (activity.submission || hasWorkToSend(sheet)) return 'over';
-  return activity.state === 'released' && unsaved.length === 0 ? 'missed' : 'late';
+  const pointless = activity.state === 'released' || activity.type === 'poll';
+  return pointless && unsaved.length === 0 ? 'missed' : 'late';
 }
 
 /** Devices are shared, so finished work is not left on them. */

@@ -14,20 +14,22 @@ import {
 
 async function listForStaff(db, courseId) {
   const activities = await db.rows(
-    `select ${SUMMARY_COLUMNS}, assigned, submitted, ungraded
+    `select ${SUMMARY_COLUMNS}, assigned, submitted, ungraded, flagged
      from activities, lateral (
        select count(*) as assigned, count(submitted_at) as submitted,
-         count(*) filter (where state = 'submitted') as ungraded
+         count(*) filter (where state = 'submitted') as ungraded,
+         count(*) filter (where flagged) as flagged
        from student_work where activity_id = activities.id) as counts
      where course_id = $1
      order by array_position('{launched,draft,closed,released}', state),
        coalesce(launched_at, created_at) desc`,
     [courseId],
   );
-  return activities.map(({ assigned, submitted, ungraded, ...activity }) => ({
+  return activities.map(({ assigned, submitted, ungraded, flagged, ...activity }) => ({
     ...summaryView(activity),
     assigned,
     submitted,
+    flagged,
     ungraded: activity.type === 'poll' ? 0 : ungraded,
   }));
 }

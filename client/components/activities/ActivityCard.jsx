@@ -12,12 +12,13 @@ import { ACTIVITY_LOOKS, factsOf, LATE_BADGE, ownBadge, STATE_BADGES } from '@/u
 import { isSubmitted } from '@/utils/answerSheet';
 import { canInCourse, isStaff } from '#rules/permissions.js';
 
-function StaffBadges({ activity: { state, target, assigned, submitted, ungraded } }) {
+function StaffBadges({ activity: { state, target, assigned, submitted, ungraded, flagged } }) {
   return (
     <>
       <Badge {...STATE_BADGES[state]} />
       {target === 'rooms' && <Badge label="Chosen rooms" icon="grid" />}
       {ungraded > 0 && <Badge label={`${ungraded} to grade`} icon="create" tone="berry" />}
+      {flagged > 0 && <Badge {...LATE_BADGE} label={`${flagged} flagged`} />}
       {state !== 'draft' && (
         <Text variant="secondary">
           {submitted} of {assigned} submitted

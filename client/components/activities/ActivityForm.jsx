@@ -75,11 +75,21 @@ function Questions() {
   const { values, setFieldValue } = useFormikContext();
   const { questions, type } = values;
   const [openIndex, setOpenIndex] = useState(0);
+  // Each opening mounts a fresh editor, whose focus scrolls it into view as the last one folds.
+  const [openings, setOpenings] = useState(0);
   const others = questions.filter((_, index) => index !== openIndex);
 
-  function arrange(list, open) {
+  function open(index) {
+    setOpenIndex(index);
+    setOpenings(openings + 1);
+  }
+  function add() {
+    setFieldValue('questions', [...questions, NEW_QUESTION]);
+    open(questions.length);
+  }
+  function arrange(list, index) {
     setFieldValue('questions', list);
-    setOpenIndex(open);
+    setOpenIndex(index);
   }
   const move = (to) =>
     arrange([...others.slice(0, to), questions[openIndex], ...others.slice(to)], to);
@@ -89,7 +99,8 @@ function Questions() {
       {questions.map((_, index) =>
         index === openIndex ? (
           <QuestionEditor
-            key="open"
+            key={`opening ${openings}`}
+            autoFocus={openings > 0}
             index={index}
             isLast={index === questions.length - 1}
             scored={type !== 'poll'}
@@ -97,16 +108,11 @@ function Questions() {
             onRemove={() => arrange(others, null)}
           />
         ) : (
-          <FoldedQuestion key={index} index={index} onOpen={() => setOpenIndex(index)} />
+          <FoldedQuestion key={index} index={index} onOpen={() => open(index)} />
         ),
       )}
       {questions.length < ACTIVITY_LIMITS.questions && (
-        <Button
-          kind="quiet"
-          icon="add"
-          label="Add question"
-          onPress={() => arrange([...questions, NEW_QUESTION], questions.length)}
-        />
+        <Button kind="quiet" icon="add" label="Add question" onPress={add} />
       )}
     </>
   );

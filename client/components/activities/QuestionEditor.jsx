@@ -42,7 +42,7 @@ export function FoldedQuestion({ index, onOpen }) {
   );
 }
 
-export function QuestionEditor({ index, isLast, scored, onMove, onRemove }) {
+export function QuestionEditor({ index, isLast, scored, autoFocus, onMove, onRemove }) {
   const name = `questions[${index}]`;
   const [{ value: question }, , { setValue }] = useField(name);
   const change = (changes) => setValue({ ...question, ...changes });
@@ -86,7 +86,7 @@ export function QuestionEditor({ index, isLast, scored, onMove, onRemove }) {
         value={question.kind}
         onChange={(kind) => change(asKind(question, kind))}
       />
-      <TextField multiline name={`${name}.prompt`} label="Question text" />
+      <TextField multiline autoFocus={autoFocus} name={`${name}.prompt`} label="Question text" />
       {isChoice(question) && (
         <OptionsEditor name={name} question={question} scored={scored} onChange={change} />
       )}

@@ -1,3 +1,4 @@
+import { Announcement } from '@/components/breakouts/Announcement';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -16,7 +17,7 @@ function stageOf(leftMs) {
   return { words: 'Time left', color: 'text', shownMs: leftMs };
 }
 
-/** The countdown, whose words are announced and whose digits are not; else how much is answered. */
+/** The countdown, announced at the last minute and at zero; else how much is answered. */
 function Standing({ activity, answers }) {
   const leftMs = attemptEnd(activity, activity.submission) - useServerNow();
   if (!activity.timeLimitMin && (leftMs > HOUR || leftMs < -GRACE_MS)) {
@@ -30,7 +31,8 @@ function Standing({ activity, answers }) {
   return (
     <Row gap="tight">
       <Icon name="timer-outline" color={color} />
-      <Text role="alert" aria-live="polite" variant="label" color={color}>
+      <Announcement text={leftMs <= MINUTE ? `${activity.title}: ${words}.` : ''} />
+      <Text variant="label" color={color}>
         {words}
       </Text>
       <Text role="timer" variant="cardTitle" color={color}>

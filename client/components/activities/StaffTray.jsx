@@ -1,28 +1,41 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { ActivityPicker } from '@/components/activities/ActivityPicker';
 import { ActivityStatus } from '@/components/activities/ActivityStatus';
 import { Scroller } from '@/components/activities/Scroller';
 import { Divider } from '@/components/Card';
+import { ChipChoice } from '@/components/Chip';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useLaunchedInClass } from '@/stores/activities';
+import { choicesOf } from '@/utils/activities';
 
+function Launched({ activities }) {
+  if (activities.length === 0) return <Text color="muted">Nothing has been launched yet.</Text>;
+  return activities.map((activity) => (
+    <Stack key={activity.id} gap="large">
+      <Divider />
+      <ActivityStatus progress={activity} />
+    </Stack>
+  ));
+}
+
+/** Drafts have a view of their own, so that live results never move the Launch button. */
 export function StaffTray() {
   const launched = useLaunchedInClass();
-  const scroller = useRef(null);
+  const [view, setView] = useState(launched.length > 0 ? 'launched' : 'drafts');
+  const views = choicesOf({
+    drafts: 'Launch a draft',
+    launched: `In this class (${launched.length})`,
+  });
   return (
-    <Scroller ref={scroller}>
-      {launched.map((activity) => (
-        <Stack key={activity.id} gap="large">
-          <ActivityStatus progress={activity} />
-          <Divider />
-        </Stack>
-      ))}
-      <Text role="heading" aria-level={2} variant="strong">
-        Launch an activity
-      </Text>
-      <ActivityPicker onLaunched={() => scroller.current?.scrollTo({ y: 0 })} />
+    <Scroller>
+      <ChipChoice label="Activities to show" options={views} value={view} onChange={setView} />
+      {view === 'drafts' ? (
+        <ActivityPicker onLaunched={() => setView('launched')} />
+      ) : (
+        <Launched activities={launched} />
+      )}
     </Scroller>
   );
 }
