@@ -51,6 +51,8 @@ test('acceptance 06: closing all rooms counts down from 60 seconds in each, then
   await buttonIn(teacher, 'Keep open').click();
   await expect(roomBar(inRoom1)).not.toContainText('Closing in');
 
+  // Ben's clock was wrong from the start. Ada's is put back now, in the middle of class.
+  await inRoom1.clock.setSystemTime(product.now() - HOUR);
   await buttonIn(monitor, 'Close all').click();
   for (const page of pages) await expect(roomBar(page)).toContainText('within 60 seconds');
   const deadline = new Date((await instructor.snapshot()).breakouts.round.closesAt);

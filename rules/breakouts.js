@@ -19,7 +19,7 @@ export const BREAKOUT_EVENTS = {
   // Sent by staff, and then by the server to everyone as `{ roundId, deadline }`.
   close: 'breakout:close',
 
-  // Sent by the server as `{ round, rooms }`, with only the rooms that changed.
+  // Sent by the server as `{ round, rooms, sentAt }`, with only the rooms that changed.
   update: 'breakout:update',
 };
 

@@ -2,7 +2,6 @@ import { showFailure } from '@/services/feedback';
 import { useBreakouts } from '@/stores/breakouts';
 import { sendToClass, useClassroom } from '@/stores/classroom';
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
-import { CLASS_EVENTS } from '#rules/classroom.js';
 import { placeArrivals } from '#rules/roomAssignment.js';
 
 /** Resolves to the result, or shows the failure and resolves to nothing. */
@@ -13,7 +12,6 @@ export const closeAllRooms = () => command(BREAKOUT_EVENTS.close);
 export const keepRoomsOpen = () => command(BREAKOUT_EVENTS.keepOpen);
 export const addTime = (minutes) => command(BREAKOUT_EVENTS.addTime, { minutes });
 export const stopTimer = () => command(BREAKOUT_EVENTS.stopTimer);
-export const unlockMics = () => command(CLASS_EVENTS.lockMics, { locked: false });
 
 export const askForHelp = () => command(BREAKOUT_EVENTS.askHelp);
 export const withdrawHelp = () => command(BREAKOUT_EVENTS.withdrawHelp);

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { checkClockAgainst } from '@/services/clockCheck';
 import { discardPlan } from '@/stores/roomPlan';
 import { helpQueue } from '#rules/attention.js';
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
@@ -16,6 +17,8 @@ const NO_ROUND = {
   inMainRoom: [],
   /** The rooms ticked on the monitor. */
   selectedIds: [],
+  /** What the monitor shows, kept while it is closed. See useMonitorView. */
+  view: null,
 };
 const EMPTY = { ...NO_ROUND, hasHadRooms: false };
 
@@ -47,7 +50,10 @@ useBreakouts.subscribe(({ round }, before) => round && !before.round && discardP
 export const breakoutsSlice = {
   load: ({ breakouts }) => set((state) => (breakouts ? withUpdate(state, breakouts) : EMPTY)),
   events: {
-    [BREAKOUT_EVENTS.update]: (update) => set((state) => withUpdate(state, update)),
+    [BREAKOUT_EVENTS.update](update) {
+      set((state) => withUpdate(state, update));
+      checkClockAgainst(update.sentAt);
+    },
     [BREAKOUT_EVENTS.close]: ({ roundId, deadline }) =>
       set(({ round }) =>
         round?.id === roundId ? { round: { ...round, closesAt: deadline } } : {},
@@ -68,6 +74,11 @@ export const useHelpQueue = () =>
 
 export const useUnassigned = () =>
   useBreakouts(useShallow(({ inMainRoom }) => inMainRoom.filter((person) => !person.staff)));
+
+export const setMonitorView = (view) => set({ view });
+
+export const useIsRoomSelected = (roomId) =>
+  useBreakouts((state) => state.selectedIds.includes(roomId));
 
 export const selectRooms = (selectedIds) => set({ selectedIds });
 

@@ -94,13 +94,18 @@ export class LiveRooms {
     }
   }
 
+  /** The stamp lets a device notice that its clock has been changed since it joined. */
+  #stamped(update) {
+    return { ...update, sentAt: this.#services.clock.now() };
+  }
+
   #tellMembers(roomIds) {
     const { id } = this.classroom;
     for (const roomId of roomIds) {
       this.#services.io.local
         .to(channels.room(id, roomId))
         .except(channels.staff(id))
-        .emit(BREAKOUT_EVENTS.update, memberUpdate(this, roomId));
+        .emit(BREAKOUT_EVENTS.update, this.#stamped(memberUpdate(this, roomId)));
     }
   }
 
@@ -118,6 +123,6 @@ export class LiveRooms {
     this.#staffBatch = null;
     this.#services.io.local
       .to(channels.staff(this.classroom.id))
-      .emit(BREAKOUT_EVENTS.update, staffUpdate(this, roomIds));
+      .emit(BREAKOUT_EVENTS.update, this.#stamped(staffUpdate(this, roomIds)));
   }
 }

@@ -1,5 +1,5 @@
 import { Notice } from '@/components/Notice';
-import { unlockMics } from '@/services/breakouts';
+import { lockMics } from '@/services/classCommands';
 import { useClassroom } from '@/stores/classroom';
 
 export function MicLockNotice() {
@@ -11,7 +11,7 @@ export function MicLockNotice() {
     <Notice
       icon="mic-off"
       message="Microphones are locked, so students cannot talk in their rooms."
-      action={{ label: 'Unlock', onPress: unlockMics }}
+      action={{ label: 'Unlock', onPress: () => lockMics(false) }}
     />
   );
 }

@@ -1,50 +1,71 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BlankSlate } from '@/components/BlankSlate';
 import { MembersSheet } from '@/components/breakouts/MembersSheet';
 import { MonitorTools } from '@/components/breakouts/MonitorTools';
+import { Overview } from '@/components/breakouts/Overview';
 import { RoomCard } from '@/components/breakouts/RoomCard';
 import { SendBar } from '@/components/breakouts/SendBar';
 import { UnassignedCard } from '@/components/breakouts/UnassignedCard';
 import { Button } from '@/components/Button';
 import { CardGrid } from '@/components/CardGrid';
-import { useRoomFilter } from '@/hooks/useRoomFilter';
+import { Stack } from '@/components/Stack';
+import { SPACE } from '@/constants/theme';
+import { useMonitorView } from '@/hooks/useMonitorView';
 import { countOf } from '@/utils/wording';
 
-const ALL_WELL = {
-  icon: 'checkmark-circle-outline',
-  title: 'No room needs attention',
-  detail: 'A room shows here when it asks for help, goes quiet, has one voice or falls behind.',
+const WHEN_EMPTY = {
+  attention: {
+    icon: 'checkmark-circle-outline',
+    title: 'No room needs attention',
+    detail: 'A room shows here when it asks for help, goes quiet, has one voice or falls behind.',
+  },
+  search: { icon: 'search-outline', title: 'No room, or student in a room, has that name' },
 };
-const NOT_FOUND = { icon: 'search-outline', title: 'No room or student in one has that name' };
 
 export function Monitor({ round }) {
-  const filter = useRoomFilter();
+  const view = useMonitorView();
   const [inspected, setInspected] = useState(null);
-  const { flaggedOnly, settledCount } = filter;
+  const { kind, concerns, settledCount } = view;
 
+  // A phone on its side has no height to spare, so there the tools scroll away.
+  const { width, height } = useWindowDimensions();
+  const toolsScroll = height < 500 && width > 1.5 * height;
+  const tools = <MonitorTools round={round} view={view} />;
   // Late arrivals only wait when rooms were made by hand. Otherwise the card is rarely needed.
-  const unassignedLeads = round.method === 'manual' && !flaggedOnly && !filter.search;
+  const unassignedLeads = round.method === 'manual' && ['all', 'overview'].includes(kind);
   const unassigned = <UnassignedCard keptWhenEmpty={unassignedLeads} onInspect={setInspected} />;
 
   return (
     <View style={styles.monitor}>
-      <MonitorTools round={round} filter={filter} />
+      {!toolsScroll && <View style={styles.tools}>{tools}</View>}
       <CardGrid
-        key={flaggedOnly}
-        data={filter.roomIds}
+        key={kind}
+        data={kind === 'overview' ? [] : view.roomIds}
         keyExtractor={(roomId) => roomId}
         initialNumToRender={4}
+        windowSize={7}
         renderCard={(roomId) => (
-          <RoomCard
-            roomId={roomId}
-            concern={filter.concerns.get(roomId)}
-            onInspect={setInspected}
-          />
+          <RoomCard roomId={roomId} concern={concerns.get(roomId)} onInspect={setInspected} />
         )}
-        ListHeaderComponent={unassignedLeads ? unassigned : null}
-        ListEmptyComponent={<BlankSlate {...(flaggedOnly ? ALL_WELL : NOT_FOUND)} />}
+        ListHeaderComponent={
+          (toolsScroll || unassignedLeads) && (
+            <Stack>
+              {toolsScroll && tools}
+              {unassignedLeads && unassigned}
+            </Stack>
+          )
+        }
+        ListEmptyComponent={
+          kind === 'overview' ? (
+            <View style={styles.overview}>
+              <Overview concerns={concerns} />
+            </View>
+          ) : (
+            <BlankSlate {...WHEN_EMPTY[kind]} />
+          )
+        }
         ListFooterComponent={
           <>
             {!unassignedLeads && unassigned}
@@ -52,16 +73,20 @@ export function Monitor({ round }) {
               <Button
                 kind="link"
                 label={`Hide ${countOf(settledCount, 'settled room')}`}
-                onPress={filter.hideSettled}
+                onPress={view.hideSettled}
               />
             )}
           </>
         }
       />
-      <SendBar shownIds={filter.roomIds} />
+      <SendBar view={view} />
       {inspected && <MembersSheet {...inspected} onClose={() => setInspected(null)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ monitor: { flex: 1 } });
+const styles = StyleSheet.create({
+  monitor: { flex: 1 },
+  tools: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
+  overview: { paddingHorizontal: SPACE.small },
+});

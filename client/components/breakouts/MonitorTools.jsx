@@ -11,45 +11,44 @@ import { SPACE, TARGET } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { closeAllRooms } from '@/services/breakouts';
 
+const SEARCH_LABEL = 'Find a student or room';
+
 /** The top of the monitor. Close all is up here so that it is as far from Send as can be. */
-export function MonitorTools({ round, filter }) {
+export function MonitorTools({ round, view }) {
   const styles = useStyles();
-  const [tool, setTool] = useState(null);
+  const [timing, setTiming] = useState(false);
+  const filtered = view.kind === 'attention';
 
-  function setSearching(on) {
-    filter.showFlaggedOnly(false);
-    setTool(on ? 'search' : null);
-  }
-
-  if (tool === 'search') {
+  if (view.kind === 'search') {
     return (
-      <Row style={styles.tools}>
+      <Row>
         <Input
           grow
           hideLabel
-          autoFocus
+          autoFocus={!view.search}
           autoCorrect={false}
-          label="Find a student or room"
-          placeholder="Find a student or room"
-          value={filter.search}
-          onChangeText={filter.typeSearch}
+          label={SEARCH_LABEL}
+          placeholder={SEARCH_LABEL}
+          value={view.search}
+          onChangeText={view.find}
           style={styles.search}
         />
-        <Button compact kind="link" label="Done" onPress={() => setSearching(false)} />
+        <Button compact kind="link" label="Done" onPress={() => view.show()} />
       </Row>
     );
   }
   return (
-    <Row wrap style={styles.tools}>
+    <Row style={styles.tools}>
       <View style={styles.filter}>
         <Chip
-          label={`Needs attention ${filter.concerns.size}`}
-          selected={filter.flaggedOnly}
-          onPress={() => filter.showFlaggedOnly(!filter.flaggedOnly)}
+          label={`Needs attention ${view.concerns.size}`}
+          selected={filtered}
+          style={styles.chip}
+          onPress={() => view.show(filtered ? undefined : 'attention')}
         />
       </View>
-      <IconButton label="Find a student or room" icon="search" onPress={() => setSearching(true)} />
-      <IconButton label="Timer" icon="timer-outline" onPress={() => setTool('timer')} />
+      <IconButton label={SEARCH_LABEL} icon="search-outline" onPress={() => view.show('search')} />
+      <IconButton label="Timer" icon="stopwatch-outline" onPress={() => setTiming(true)} />
       <Button
         compact
         kind="quiet"
@@ -57,13 +56,14 @@ export function MonitorTools({ round, filter }) {
         disabled={Boolean(round.closesAt)}
         onPress={closeAllRooms}
       />
-      {tool === 'timer' && <TimerSheet round={round} onClose={() => setTool(null)} />}
+      {timing && <TimerSheet round={round} onClose={() => setTiming(false)} />}
     </Row>
   );
 }
 
 const useStyles = themed((colors) => ({
-  tools: { gap: 0, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
+  tools: { gap: 0 },
   filter: { flex: 1, alignItems: 'flex-start' },
+  chip: { paddingHorizontal: SPACE.small },
   search: { minHeight: TARGET, paddingVertical: 0, backgroundColor: colors.card },
 }));

@@ -68,6 +68,7 @@ export function PlannedRoom({ room, planner }) {
                 key={userId}
                 label={name}
                 selected={selectedIds.includes(userId)}
+                style={styles.chip}
                 onPress={() => toggle(userId)}
               />
             )}
@@ -89,5 +90,7 @@ const styles = StyleSheet.create({
   heading: { minHeight: TARGET },
   name: { flexShrink: 1 },
   count: { flexShrink: 0 },
+  // A set width, so that ticking one name does not move the next.
+  chip: { flexBasis: 136, flexGrow: 1, maxWidth: 170, paddingHorizontal: SPACE.small },
   people: { paddingBottom: SPACE.medium },
 });

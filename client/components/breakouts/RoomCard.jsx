@@ -4,6 +4,7 @@ import { RoomProgress } from '@/components/activities/RoomProgress';
 import { Badge } from '@/components/Badge';
 import { CardLine } from '@/components/breakouts/CardLine';
 import { TimeSince } from '@/components/breakouts/clocks';
+import { flagOf, FLAGS } from '@/components/breakouts/flags';
 import { RoomPeople } from '@/components/breakouts/RoomPeople';
 import { RoomTalk } from '@/components/breakouts/RoomTalk';
 import { Button } from '@/components/Button';
@@ -16,25 +17,18 @@ import { Touchable } from '@/components/Touchable';
 import { SPACE, TARGET } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { joinRoom, lookIn } from '@/services/breakouts';
-import { setRoomSelected, useBreakouts, useRoom } from '@/stores/breakouts';
+import { setRoomSelected, useIsRoomSelected, useRoom } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 
-const CONCERN_BADGES = {
-  quiet: { label: 'Quiet', icon: 'volume-mute', tone: 'warning' },
-  dominated: { label: 'One voice', icon: 'megaphone', tone: 'warning' },
-  behind: { label: 'Behind', icon: 'time', tone: 'warning' },
-};
-
-function Flag({ help, concern }) {
-  if (!help) return concern in CONCERN_BADGES && <Badge {...CONCERN_BADGES[concern]} />;
-  if (help.takenBy) return <Badge icon="help-buoy" tone="info" label="Being helped" />;
+function Flag({ room, concern }) {
+  const flag = flagOf(room, concern);
+  if (flag !== FLAGS.help) return flag && <Badge {...flag} />;
   return (
     <Badge
-      icon="help-buoy"
-      tone="danger"
+      {...flag}
       label={
         <>
-          Help · <TimeSince moment={help.askedAt} />
+          Help · <TimeSince moment={room.help.askedAt} />
         </>
       }
     />
@@ -74,7 +68,7 @@ function Visiting({ room: { id, name } }) {
 export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
   const styles = useStyles();
   const room = useRoom(roomId);
-  const selected = useBreakouts((state) => state.selectedIds.includes(roomId));
+  const selected = useIsRoomSelected(roomId);
   const { name, help, chatLine } = room;
   return (
     <Card
@@ -95,7 +89,7 @@ export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
             {name}
           </Text>
         </Touchable>
-        <Flag help={help} concern={concern} />
+        <Flag room={room} concern={concern} />
       </Row>
       <RoomPeople room={room} onPress={() => onInspect({ roomId })} />
       <RoomTalk room={room} />

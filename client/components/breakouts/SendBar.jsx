@@ -1,42 +1,55 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/breakouts/ActionBar';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { PushComposer } from '@/components/pushes/PushComposer';
-import { Stack } from '@/components/Stack';
 import { selectRooms, useBreakouts, useOpenRooms } from '@/stores/breakouts';
 import { countOf } from '@/utils/wording';
 
-/** Sends to the ticked rooms, or to all of them when none is ticked. */
-export function SendBar({ shownIds }) {
-  const rooms = useOpenRooms();
+const CARDS = { kind: 'all', label: 'Cards', icon: 'albums-outline' };
+const OVERVIEW = { kind: 'overview', label: 'Overview', icon: 'apps-outline' };
+
+/** The foot of the monitor. Send is for the ticked rooms, or else for those that are showing. */
+export function SendBar({ view }) {
+  const allIds = useOpenRooms().map((room) => room.id);
   const selectedIds = useBreakouts((state) => state.selectedIds);
-  const [composing, setComposing] = useState(false);
-  const anySelected = selectedIds.length > 0;
-  const isFiltered = shownIds.length > 0 && shownIds.length < rooms.length;
+  const [composingTo, setComposingTo] = useState(null);
+  const roomIds = [selectedIds, view.roomIds].find((ids) => ids.length > 0) ?? allIds;
+  const { kind, ...otherView } = view.kind === 'overview' ? CARDS : OVERVIEW;
   return (
     <ActionBar>
-      {(anySelected || isFiltered) && (
-        <Button
-          compact
-          kind="link"
-          label={anySelected ? 'Clear selection' : `Select ${shownIds.length} shown`}
-          onPress={() => selectRooms(anySelected ? [] : shownIds)}
+      <Button
+        compact
+        kind="quiet"
+        style={styles.switch}
+        onPress={() => view.show(kind)}
+        {...otherView}
+      />
+      {selectedIds.length > 0 && (
+        <IconButton
+          label="Clear selection"
+          icon="close-circle-outline"
+          color="muted"
+          style={styles.clear}
+          onPress={() => selectRooms([])}
         />
       )}
-      <Stack grow />
       <Button
         compact
         icon="send"
-        label={`Send to ${anySelected ? countOf(selectedIds.length, 'room') : 'all'}`}
-        onPress={() => setComposing(true)}
+        label={`Send to ${roomIds.length < allIds.length ? countOf(roomIds.length, 'room') : 'all'}`}
+        style={styles.send}
+        onPress={() => setComposingTo(roomIds)}
       />
-      {composing && (
-        <PushComposer
-          roomIds={anySelected ? selectedIds : rooms.map((room) => room.id)}
-          onClose={() => setComposing(false)}
-        />
-      )}
+      {composingTo && <PushComposer roomIds={composingTo} onClose={() => setComposingTo(null)} />}
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { marginRight: 'auto' },
+  clear: { marginHorizontal: -8 },
+  send: { flexShrink: 1 },
+});
