@@ -1,10 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-/** Has a screen reader say `text` each time that it changes. */
+/** Has a screen reader say `text`, which is not shown, each time that it changes. */
 export function Announcement({ text }) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return null;
 }

@@ -44,6 +44,7 @@ export function Monitor({ round }) {
         key={kind}
         data={kind === 'overview' ? [] : view.roomIds}
         keyExtractor={(roomId) => roomId}
+        minCardWidth={350}
         initialNumToRender={4}
         windowSize={7}
         renderCard={(roomId) => (

@@ -81,6 +81,7 @@ function Plan({ options }) {
     <View style={styles.fill}>
       <CardGrid
         data={planner.rooms}
+        minCardWidth={350}
         initialNumToRender={4}
         windowSize={5}
         renderCard={(room) => <PlannedRoom room={room} planner={planner} />}
