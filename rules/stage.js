@@ -7,6 +7,7 @@ import {
   insetIn,
   insideMargins,
   packTiles,
+  tallestBeside,
   tilesPerPage,
 } from './stageGeometry.js';
 import { seatPeople, withCalledOnInView } from './stageSeating.js';
@@ -39,7 +40,7 @@ function arrangeGrid(seating, area, podium, wantedPage) {
   if (count === 0) return { grid, tiles: [] };
 
   const shape = podium
-    ? { narrowest: 1.05, widest: Math.min(podium.width * 0.6, podium.height) }
+    ? { narrowest: count > FEW_STUDENTS ? 1 : 1.15, tallest: tallestBeside(podium) }
     : { narrowest: 0.75, centered: true };
   const rects = packTiles(seats, Math.min(count, perPage), shape);
   const tiles = withCalledOnInView(seating, perPage)

@@ -49,12 +49,16 @@ export const insideMargins = ({ width, height }) => ({
 
 export const canHoldPodium = (area) => holds(area, SMALLEST_PODIUM);
 
+/** Keeps every other tile plainly smaller than the podium. */
+export const tallestBeside = ({ width, height }) =>
+  Math.max(SMALLEST_TILE, Math.sqrt((0.65 * width * height) / WIDESCREEN));
+
 /** The largest `count` equal tiles that fit an area, row by row. */
-export function packTiles(area, count, { narrowest = 1, widest = Infinity, centered } = {}) {
+export function packTiles(area, count, { narrowest, tallest = Infinity, centered }) {
   const options = Array.from({ length: count }, (_, index) => {
     const [columns, rows] = [index + 1, Math.ceil(count / (index + 1))];
-    const across = clamp(shareOf(area.width, columns), 0, widest);
-    const down = Math.max(0, shareOf(area.height, rows));
+    const across = Math.max(0, shareOf(area.width, columns));
+    const down = clamp(shareOf(area.height, rows), 0, tallest);
     const width = Math.floor(Math.min(across, down * WIDESCREEN));
     return { columns, rows, width, height: Math.floor(Math.min(down, across / narrowest)) };
   });
@@ -108,7 +112,7 @@ export function divideFront(front, count) {
   for (const [podium, band] of choices) {
     const [stripLabel, seats] = cutTop(band, STRIP_LABEL_HEIGHT, 0);
     const narrowest = count > 2 ? 0.7 : 1.2;
-    const strip = packTiles(seats, count, { narrowest, widest: podium.width * 0.6 });
+    const strip = packTiles(seats, count, { narrowest, tallest: tallestBeside(podium) });
     const tappable = holds(strip[0], { width: SMALLEST_TILE, height: SMALLEST_TILE });
     if (tappable && canHoldPodium(podium)) return { podium, stripLabel, strip };
   }
@@ -127,8 +131,8 @@ export const cutGridHeading = (grid) => cutTop(grid, GRID_HEADING_HEIGHT, 0);
 
 /** How many tiles make a full page. A larger area gets larger tiles as well as more of them. */
 export function tilesPerPage({ width, height }) {
-  const tileWidth = Math.max(100, Math.sqrt((width * height * 1.25) / MOST_TILES_PER_PAGE) - 12);
+  const tileWidth = Math.max(92, Math.sqrt((width * height * 1.25) / MOST_TILES_PER_PAGE) - 12);
   const columns = Math.min(howManyFit(width, tileWidth), MOST_TILES_PER_PAGE);
-  const rows = howManyFit(height, Math.max(76, shareOf(width, columns) / 1.5));
+  const rows = howManyFit(height, Math.max(72, shareOf(width, columns) / 1.5));
   return columns * Math.min(rows, Math.floor(MOST_TILES_PER_PAGE / columns));
 }

@@ -10,7 +10,7 @@ import { closePanel, phaseOf, useClassroom } from '@/stores/classroom';
 const LEAVING = {
   title: 'Leave the class?',
   message: 'It goes on without you. You can come back until it ends.',
-  confirmLabel: 'Leave',
+  confirmLabel: 'Leave class',
   cancelLabel: 'Stay',
 };
 
@@ -24,7 +24,7 @@ export function useClassVisit(sessionId) {
     const state = useClassroom.getState();
     if (phaseOf(state) === 'inside' && !(await askToConfirm(LEAVING))) return;
     navigation.dispatch(
-      state.member && phaseOf(state) !== 'removed'
+      state.role && phaseOf(state) !== 'removed'
         ? StackActions.popTo('Course', { courseId: state.session.courseId })
         : StackActions.popTo('Courses'),
     );

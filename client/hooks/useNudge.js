@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buzz } from '@/services/haptics';
 import { listen } from '@/services/socket';
 import { useClassroom } from '@/stores/classroom';
-import { nudgeFor, SWITCHED_OFF } from '@/utils/nudges';
+import { isDealtWith, nudgeFor, SWITCHED_OFF } from '@/utils/nudges';
 import { CLASS_EVENTS, isMicLocked } from '#rules/classroom.js';
 import { SECOND } from '#rules/limits.js';
 
@@ -34,6 +34,7 @@ export function useNudge() {
         const next = nudgeFor(state, before);
         if (next && !(state.panel && state.panel.key === next.panel)) show(next);
         else if (state.panel !== before.panel) setNudge(null);
+        else setNudge((shown) => (shown && isDealtWith(shown, state) ? null : shown));
       }),
       listen(CLASS_EVENTS.switchedOff, ({ source }) => {
         const { session, me } = useClassroom.getState();

@@ -9,8 +9,8 @@ const EMPTY = {
   session: null,
   /** This person's own seat, with its `status`: waiting, admitted, denied or removed. */
   me: null,
-  /** Whether they belong to the class's course. */
-  member: false,
+  /** Their role in the course, which is known before they have a seat. */
+  role: null,
   /** By user id: everyone present for staff, those in the same room for anyone else. */
   people: {},
   /** By user id, for staff: those waiting or denied. */
@@ -37,11 +37,11 @@ function withChanges(byUserId, { people, gone = [] }) {
 const set = useClassroom.setState;
 
 export const classroomSlice = {
-  load: ({ session, me, member, people = [], lobby = [] }) =>
+  load: ({ session, me, role, people = [], lobby = [] }) =>
     set({
       session,
       me,
-      member,
+      role,
       people: withChanges({}, { people }),
       lobby: withChanges({}, { people: lobby }),
     }),

@@ -42,10 +42,18 @@ function newcomers(byUserId, before, holds) {
   return rest.length > 0 ? `${first.name} and ${countOf(rest.length, 'other')}` : first?.name;
 }
 
+const isWaiting = (entry) => entry.status === 'waiting';
+const hasHandUp = (person) => person.handRaisedAt;
+
+/** Whether a nudge's panel has nothing left to show, as when a colleague got there first. */
+export const isDealtWith = ({ panel }, { lobby, people }) =>
+  (panel === 'lobby' && !Object.values(lobby).some(isWaiting)) ||
+  (panel === 'people' && !Object.values(people).some(hasHandUp));
+
 function forStaff({ lobby, people }, before) {
-  const knocked = newcomers(lobby, before.lobby, (entry) => entry.status === 'waiting');
+  const knocked = newcomers(lobby, before.lobby, isWaiting);
   if (knocked) return { icon: 'enter', message: `${knocked} asked to join`, panel: 'lobby' };
-  const raised = newcomers(people, before.people, (person) => person.handRaisedAt);
+  const raised = newcomers(people, before.people, hasHandUp);
   return raised
     ? { icon: 'hand-right', message: `${raised} raised a hand`, panel: 'people' }
     : null;

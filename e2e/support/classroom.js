@@ -36,3 +36,23 @@ export async function openClassPanel(page, title) {
 }
 
 export const closeClassPanel = (page) => page.getByRole('button', { name: 'Close panel' }).click();
+
+/** A person's tile in one `place` on the stage: "Podium", "Front of class" or "Students". */
+export const tileOf = (page, place, person) =>
+  page
+    .getByRole('group', { name: place, exact: true })
+    .getByLabel(new RegExp(`^${person.user.displayName}( \\(you\\))?,`));
+
+const confirm = (page, label) =>
+  buttonFor(page.getByRole('dialog', { name: /\?$/ }), label).click();
+
+export async function leaveClass(page) {
+  await buttonFor(page, 'Leave').click();
+  await confirm(page, 'Leave class');
+}
+
+export async function endClass(page) {
+  const beside = buttonFor(page, 'End class');
+  await ((await beside.isVisible()) ? beside.click() : pressControl(page, 'End class'));
+  await confirm(page, 'End class');
+}

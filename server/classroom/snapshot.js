@@ -10,7 +10,7 @@ async function takeSnapshot(actor, classroom, services) {
   const outside = {
     session: sessionView(classroom.session, services.settings),
     me: seat ? ownView(seat) : null,
-    member: actor.role !== null,
+    role: actor.role,
     ...(isStaff(actor.role) && {
       lobby: [...classroom.seats.values()].filter(isInLobby).map(lobbyView),
     }),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RoleBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/Input';
+import { LinkButtons } from '@/components/LinkButtons';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SHADOW, SPACE } from '@/constants/theme';
@@ -51,6 +52,7 @@ export const Bubble = memo(function Bubble({ message, follows }) {
           </Text>
         )}
       </View>
+      <LinkButtons text={body} style={styles.link} />
       {failure && <NotSent message={message} />}
     </Stack>
   );
@@ -74,6 +76,7 @@ const useStyles = themed((colors) => ({
   },
   own: { backgroundColor: colors.brandFill, borderBottomRightRadius: 4 },
   others: { backgroundColor: colors.card, borderBottomLeftRadius: 4, ...SHADOW.card },
+  link: { maxWidth: '82%' },
   words: { maxWidth: '100%', fontSize: 15, lineHeight: 20 },
   time: { marginLeft: 'auto', fontSize: 11, lineHeight: 16 },
 }));

@@ -43,11 +43,14 @@ function HeaderButton({ icon, name, label, ...props }) {
 }
 
 /** Lies over the header, so that it hides no video and moves no control. */
-function Nudge({ style }) {
+function Nudge({ besideTitle }) {
   const styles = useStyles();
   const [nudge, dismiss] = useNudge();
   return (
-    <View role="status" style={[styles.nudgeSlot, style]}>
+    <View
+      role="status"
+      style={[styles.nudgeSlot, besideTitle ? styles.besideTitle : nudge && styles.overTitle]}
+    >
       {nudge && (
         <Touchable
           style={[styles.pill, styles.worded, styles.nudge]}
@@ -83,7 +86,7 @@ export function ClassHeader({ session, onLeave }) {
           label={wide && 'Class link'}
           onPress={() => shareClassLink(session)}
         />
-        <Nudge style={wide && styles.besideTitle} />
+        <Nudge besideTitle={wide} />
       </Row>
       <HeaderButton icon={wide && 'exit-outline'} label="Leave" onPress={onLeave} />
     </Row>
@@ -106,6 +109,7 @@ const useStyles = themed((colors) => ({
   worded: { paddingHorizontal: 14 },
   nudgeSlot: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
   besideTitle: { left: 230, right: 120, alignItems: 'center' },
+  overTitle: { backgroundColor: colors.stage },
   nudge: { maxWidth: '100%', backgroundColor: colors.action },
   words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -31,7 +31,7 @@ const ENDINGS = {
 /** Shown when there is no class to be in: not yet, while it loads, or not any more. */
 export function NoClass({ phase, session, onLeave }) {
   const navigation = useNavigation();
-  const inCourse = useClassroom((state) => state.member) && phase !== 'removed';
+  const inCourse = useClassroom((state) => Boolean(state.role)) && phase !== 'removed';
   const hasRecord = phase === 'ended' && inCourse;
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { ListHeading } from '@/components/people/PanelList';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -19,7 +18,7 @@ function RaisedHand({ person: { userId, name, roomId }, place, manageable }) {
   const styles = useStyles();
   const room = useRoom(roomId);
   return (
-    <Row role="listitem" style={styles.hand}>
+    <Row role="listitem" gap="tight" style={styles.hand}>
       <Text variant="cardTitle" color="noticeText" centered style={styles.place}>
         {place}
       </Text>
@@ -34,9 +33,11 @@ function RaisedHand({ person: { userId, name, roomId }, place, manageable }) {
             aria-label={`Call on ${name}`}
             onPress={() => callOn(userId)}
           />
-          <IconButton
-            icon="arrow-down"
-            label={`Lower ${name}’s hand`}
+          <Button
+            compact
+            kind="link"
+            label="Lower"
+            aria-label={`Lower ${name}’s hand`}
             onPress={() => lowerHand(userId)}
           />
         </>
@@ -75,12 +76,12 @@ const useStyles = themed((colors) => ({
   hand: {
     minHeight: TARGET,
     paddingVertical: SPACE.tight,
-    paddingLeft: SPACE.small,
+    paddingLeft: SPACE.tight,
     borderRadius: RADIUS.header,
     borderLeftWidth: 4,
     borderLeftColor: colors.title,
     backgroundColor: colors.notice,
   },
-  place: { minWidth: 20 },
+  place: { minWidth: 24 },
   name: { flex: 1 },
 }));

@@ -13,9 +13,13 @@ import { SPACE } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { lockMics, muteStudents } from '@/services/classCommands';
 import { useCanInClass, useClassroom, useIsLinked } from '@/stores/classroom';
-import { findPeople } from '@/utils/peopleSearch';
+import { byName, searchFor } from '@/utils/people';
+import { ROLES } from '#rules/permissions.js';
 
 const SEARCH_FROM = 12;
+
+const rankOf = ({ role }) => (role ? ROLES.indexOf(role) : ROLES.length);
+const staffFirst = (a, b) => rankOf(a) - rankOf(b) || byName(a, b);
 
 function MicControls() {
   const styles = useStyles();
@@ -42,8 +46,9 @@ export function PeoplePanel({ params }) {
   const manageable = useCanInClass('runClass');
   const linked = useIsLinked();
   const [search, setSearch] = useState('');
-  const people = useMemo(() => Object.values(byUserId), [byUserId]);
-  const found = useMemo(() => findPeople(people, search), [people, search]);
+  const people = useMemo(() => Object.values(byUserId).sort(staffFirst), [byUserId]);
+  const matches = searchFor(search);
+  const found = people.filter(({ name }) => matches(name));
 
   const chosen = manageable && byUserId[params?.userId];
   if (chosen) return <Moderation person={chosen} />;

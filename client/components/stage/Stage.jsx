@@ -74,6 +74,7 @@ export function Stage({ inside, preview, style }) {
         <TileFace
           key="own"
           aria-label="Your camera preview"
+          ring="plain"
           source="camera"
           {...{ userId, name, rect }}
         >

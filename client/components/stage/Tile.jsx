@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TileFace } from '@/components/stage/TileFace';
 import { TileTag } from '@/components/stage/TileTag';
@@ -7,6 +6,7 @@ import { openPanel, useCanInClass, useClassroom, useIsLinked } from '@/stores/cl
 import { useIsSpeaking } from '@/stores/talk';
 import { standingText } from '@/utils/standing';
 
+const EDGES = { large: 10, small: 4, tiny: 2 };
 const ROLE_FILLS = { instructor: 'berryFill', ta: 'brandFill' };
 const VOICES = {
   muted: { icon: 'mic-off', iconColor: 'onFillMuted' },
@@ -22,22 +22,35 @@ function useVoice({ userId, micOn }) {
   return speaking ? 'speaking' : 'microphone on';
 }
 
+function scaleOf({ width, height }) {
+  if (width >= 280 && height >= 150) return 'large';
+  return width < 84 ? 'tiny' : 'small';
+}
+
+/** The top left corner gives the role, or on a tiny tile the voice, to leave the name its line. */
+function cornerTag(person, voice, rect) {
+  const { role } = person;
+  if (scaleOf(rect) === 'tiny' && voice) return VOICES[voice];
+  if (role === 'student') return null;
+  const fill = ROLE_FILLS[role] ?? 'neutralFill';
+  const wordFits = role !== 'instructor' || rect.width >= 150;
+  return wordFits ? { fill, text: standingText(person) } : { fill, icon: 'school' };
+}
+
 function PersonTile({ person, source, handPlace, rect }) {
-  const { userId, name, role, calledOnAt } = person;
+  const { userId, name, calledOnAt } = person;
   const own = useClassroom(({ me }) => me?.userId === userId);
   const manageable = useCanInClass('runClass') && !own;
   const voice = useVoice(person);
-  const standing = standingText(person);
-  const large = rect.width >= 280;
-  const tiny = rect.width < 84;
-  const edge = large ? 10 : tiny ? 2 : 4;
+  const scale = scaleOf(rect);
+  const [large, edge] = [scale === 'large', EDGES[scale]];
+  const corner = source === 'camera' && cornerTag(person, voice, rect);
 
   const shortName = own ? 'You' : name.split(' ')[0];
   const fullName = source === 'screen' ? `${name}’s screen` : `${name}${own ? ' (you)' : ''}`;
-  const roleFits = rect.width >= (standing.length > 2 ? 150 : 0) || (!role && !tiny);
   const description = [
     fullName,
-    standing,
+    standingText(person),
     voice,
     handPlace && `hand raised, number ${handPlace}`,
     calledOnAt && 'called on',
@@ -50,14 +63,7 @@ function PersonTile({ person, source, handPlace, rect }) {
       ring={voice === 'speaking' ? 'speaking' : calledOnAt && 'featured'}
       onPress={manageable ? () => openPanel('people', { userId }) : undefined}
     >
-      {role !== 'student' && source === 'camera' && (
-        <TileTag
-          large={large}
-          fill={ROLE_FILLS[role] ?? 'neutralFill'}
-          {...(roleFits ? { text: standing } : { icon: role ? 'school' : 'eye' })}
-          style={{ top: edge, left: edge }}
-        />
-      )}
+      {corner && <TileTag large={large} style={{ top: edge, left: edge }} {...corner} />}
       {(handPlace || calledOnAt) && (
         <TileTag
           large={large}
@@ -70,12 +76,9 @@ function PersonTile({ person, source, handPlace, rect }) {
       )}
       <TileTag
         large={large}
-        text={rect.width < (own ? 200 : 100) ? shortName : fullName}
-        {...VOICES[voice]}
-        style={[
-          { bottom: edge, left: edge, maxWidth: rect.width - 2 * edge },
-          tiny && styles.tight,
-        ]}
+        text={rect.width < (own ? 200 : 110) ? shortName : fullName}
+        style={{ bottom: edge, left: edge, maxWidth: rect.width - 2 * edge }}
+        {...(scale !== 'tiny' && VOICES[voice])}
       />
     </TileFace>
   );
@@ -86,5 +89,3 @@ export const Tile = memo(function Tile({ userId, source, handPlace, x, y, width,
   const person = useClassroom((state) => state.people[userId]);
   return person && <PersonTile {...{ person, source, handPlace }} rect={{ x, y, width, height }} />;
 });
-
-const styles = StyleSheet.create({ tight: { gap: 1, paddingHorizontal: 2 } });

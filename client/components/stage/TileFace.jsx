@@ -42,5 +42,6 @@ const useStyles = themed((colors) => ({
   ground: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tile },
   aboveName: { paddingBottom: 14 },
   speaking: { borderWidth: 3, borderColor: colors.speaking },
+  plain: { borderWidth: 1, borderColor: colors.glass },
   featured: { borderWidth: 2, borderColor: colors.action },
 }));
