@@ -98,7 +98,8 @@ export function startCall({ sessionId, ticket }, onTracks) {
   socket
     .on(MEDIA_EVENTS.plan, (next) => {
       if (!plan) report('joined');
-      if (next.available !== plan?.available) report(next.available ? 'connecting' : 'failed');
+      const isFreshStart = next.available !== plan?.available || next.onBackup !== plan?.onBackup;
+      if (isFreshStart) report(next.available ? 'connecting' : 'failed');
       plan = next;
       reconcile();
     })

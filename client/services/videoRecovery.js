@@ -56,10 +56,9 @@ const placeOf = ({ meeting }) => meeting && `${meeting.apart} ${meeting.classOnB
 /** Lasts for one visit to a class. Returns the function that ends it. */
 export function beginVisit() {
   const unsubscribe = useConference.subscribe((state, before) => {
-    if (placeOf(state) === placeOf(before) || state.failures === 0) return;
-    // Another room gets a fresh try, at once.
-    setState({ failures: 0 });
-    if (state.status === 'failed') retryVideo();
+    if (placeOf(state) === placeOf(before)) return;
+    // Another room gets a try at once. A working meeting page makes it by itself.
+    if (state.status === 'failed' && !state.pageReady) reloadMeeting();
   });
   return () => {
     unsubscribe();

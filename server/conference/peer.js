@@ -67,7 +67,8 @@ export class Peer {
       return;
     }
 
-    const line = this.hub.janusFor(isOnBackup(session, seat))?.line;
+    const onBackup = isOnBackup(session, seat);
+    const line = this.hub.janusFor(onBackup)?.line;
     // Someone whom the class cannot see as present may not listen in.
     const usableLine = seat.connected ? line : null;
     this.#hold('own', usableLine, roomName(session, seat.roomId));
@@ -77,6 +78,7 @@ export class Peer {
     // Sent before any link closes, so that the page does not reopen what it may not.
     this.#sendPlan({
       available: Boolean(line),
+      onBackup,
       sources,
       layers: layersSentBy(seat),
       iceServers: this.hub.iceServersFor(seat),
