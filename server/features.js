@@ -16,6 +16,7 @@ import uploads from './uploads/index.js';
  * - `hooks`: `{ name: (tx, details, services) }`, run inside another feature's transaction.
  * - `snapshot({ actor, classroom, seat }, services)`: its part of GET /sessions/:id/classroom,
  *   for someone who is in the class.
+ * - `mayOpenFile({ uploadId, userId }, services)`: whether it gave this person that upload.
  * - `start(services)`: sets up listeners and timers, and may return a function that stops them.
  * Hooks and starts run in this order.
  */

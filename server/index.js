@@ -17,6 +17,8 @@ import { events, features, routes } from './features.js';
 const DEADLINE_POLL_MS = 250;
 // Longer than a reverse proxy keeps an idle connection, so that the proxy is the one to close it.
 const KEEP_ALIVE_MS = 125_000;
+// Node's own five minutes would cut a 25 MB upload on a slow link.
+const LONGEST_REQUEST_MS = 3_600_000;
 
 const systemClock = { now: () => new Date() };
 
@@ -41,7 +43,10 @@ export async function startServer(settings, { clock = systemClock, logStream } =
   await migrate(settings.databaseUrl, log);
 
   const app = express();
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: LONGEST_REQUEST_MS },
+    app,
+  );
   const services = createServices(httpServer, settings, clock, log);
   const perform = createGate(services);
   mountRoutes(app, routes, perform, services);
