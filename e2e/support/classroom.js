@@ -5,7 +5,7 @@ export const classPath = (session) => `/app/class/${session.id}`;
 export const controlsOf = (page) => page.getByRole('toolbar', { name: 'Class controls' });
 
 /** A control's name goes on with its count, as in "Chat, 2". */
-const buttonFor = (within, title) =>
+export const buttonFor = (within, title) =>
   within.getByRole('button', { name: new RegExp(`^${title}(,|$)`) });
 
 /** Takes a page at a class link into the class, through the device check if it gets one. */
@@ -55,4 +55,22 @@ export async function endClass(page) {
   const beside = buttonFor(page, 'End class');
   await ((await beside.isVisible()) ? beside.click() : pressControl(page, 'End class'));
   await confirm(page, 'End class');
+}
+
+/** A page's sockets, which can be cut and mended. Give `beforeLoad` to `openAs`. */
+export function socketLine() {
+  const open = new Set();
+  let isCut = false;
+  return {
+    beforeLoad: (page) =>
+      page.routeWebSocket(/socket\.io/, (near) => {
+        if (isCut) near.close();
+        else open.add(near).add(near.connectToServer());
+      }),
+    async cut() {
+      isCut = true;
+      await Promise.all([...open].map((end) => end.close()));
+    },
+    mend: () => void (isCut = false),
+  };
 }

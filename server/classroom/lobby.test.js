@@ -31,7 +31,7 @@ test('early arrivals are listed once, in order, across a reconnect and a second 
       ['Bob', true, true],
     ],
   );
-  assert.deepEqual(Object.keys(await students[0].snapshot()), ['session', 'me']);
+  assert.deepEqual(Object.keys(await students[0].snapshot()), ['session', 'me', 'role']);
 });
 
 test('auto-admit lets in members only, and not one who was denied', async () => {
