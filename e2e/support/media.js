@@ -11,6 +11,16 @@ const AUDIBLE = 0.002;
 
 const keyOf = (person, source) => streamKey({ userId: person.id, source });
 
+/** Runs in each frame, and makes the made-up camera a small one, which costs little to encode. */
+export function limitCamera({ height, frameRate }) {
+  const { mediaDevices } = navigator;
+  if (!mediaDevices) return;
+  const capture = mediaDevices.getUserMedia.bind(mediaDevices);
+  const size = { width: (height * 16) / 9, height, frameRate };
+  mediaDevices.getUserMedia = ({ audio, video }) =>
+    capture({ audio, video: video && { ...video, ...size } });
+}
+
 /** Runs in each frame, and notes its peer connections and the tracks that it captures. */
 function tapMedia() {
   window.tapped = { connections: [], tracks: [] };
@@ -34,10 +44,11 @@ function tapMedia() {
  * such a page can be asked what is `arriving` and what it has `captured`.
  */
 export async function joinWithMedia(openAs, person, session, options = {}) {
-  const { switchOn = [], enter = true, beforeLoad, ...others } = options;
+  const { switchOn = [], enter = true, cameraHeight = 180, beforeLoad, ...others } = options;
   const page = await openAs(person, {
     path: classPath(session),
     async beforeLoad(blank) {
+      await blank.addInitScript(limitCamera, { height: cameraHeight, frameRate: 10 });
       await blank.addInitScript(tapMedia);
       await beforeLoad?.(blank);
     },
