@@ -1,8 +1,10 @@
 import { SECOND } from '#rules/limits.js';
 import { isStaff } from '#rules/permissions.js';
 
+import { userIdsOf } from '../classroom/seats.js';
 import { repeat } from '../core/repeat.js';
 import { closeRooms, closingDeadlines, closingEvents } from './closing.js';
+import { noteDepartures } from './departures.js';
 import { followHelpers, helpEvents } from './help.js';
 import { historyRoutes } from './history.js';
 import { LiveRooms } from './liveRooms.js';
@@ -26,7 +28,12 @@ export default {
   deadlines: closingDeadlines,
   hooks: {
     'seat:admitted': placeLateArrivals,
-    'seat:moved': followHelpers,
+    async 'seat:moved'(tx, { sessionId, moves }, services) {
+      await noteDepartures(tx, { sessionId, userIds: userIdsOf(moves) });
+      await followHelpers(tx, { sessionId, moves }, services);
+    },
+    'seat:denied': noteDepartures,
+    'seat:passed': (tx, { userId, ...seat }) => noteDepartures(tx, { ...seat, userIds: [userId] }),
     'class:ended': closeRooms,
   },
 

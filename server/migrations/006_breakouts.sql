@@ -32,3 +32,6 @@ create table breakout_rooms (
   unique (round_id, position)
 );
 create index on breakout_rooms (session_id);
+
+-- Someone who left a room while it was open reads only its messages with a lower id than this.
+alter table room_visits add column chat_before bigint;
