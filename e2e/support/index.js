@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { isErrorLine, startProduct } from '../../simulation/product.js';
+import { storedSignIn } from '../../simulation/storedSignIn.js';
 import { chromiumOptions } from './chromium.js';
 
 export { expect };
@@ -15,10 +16,10 @@ export const VIEWPORTS = {
 
 const DEVICES = ['camera', 'microphone'];
 
-function signedInState(origin, { token, user }) {
-  const value = JSON.stringify({ state: { token, user }, version: 0 });
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'account', value }] }] };
-}
+export const signedInState = (origin, person) => ({
+  cookies: [],
+  origins: [{ origin, localStorage: [storedSignIn(person)] }],
+});
 
 export const test = base.extend({
   /** The running product, which a worker's tests share. See simulation/product.js. */

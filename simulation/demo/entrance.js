@@ -4,6 +4,8 @@ import { createServer, request } from 'node:http';
 import { connect } from 'node:net';
 import { pipeline } from 'node:stream';
 
+import { storedSignIn } from '../storedSignIn.js';
+
 const HOST = '127.0.0.1';
 
 // Either side may hang up at any time, and pipeline then closes the other.
@@ -11,13 +13,12 @@ const join = (...streams) => pipeline(...streams, () => {});
 
 const asScriptValue = (value) => JSON.stringify(value).replaceAll('<', '\\u003c');
 
-const storedSignIn = ({ token, user }) => JSON.stringify({ state: { token, user }, version: 0 });
-
 /** Stores a sign-in as the app itself does, and goes on to `path`. */
 const signedInPage = (person, path) => `<!doctype html>
 <meta charset="utf-8"><title>Virtual Classroom demo</title>
 <script>
-  localStorage.setItem('account', ${asScriptValue(storedSignIn(person))});
+  const entry = ${asScriptValue(storedSignIn(person))};
+  localStorage.setItem(entry.name, entry.value);
   location.replace(${asScriptValue(path)});
 </script>`;
 
