@@ -11,3 +11,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+/** A view with the test id `web-view`. What the app sends to any page reaches `WebView.postMessage`. */
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const postMessage = jest.fn();
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ postMessage }), []);
+    return createElement('WebView', { testID: 'web-view', ...props });
+  }
+  return { WebView: Object.assign(WebView, { postMessage }) };
+});
