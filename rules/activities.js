@@ -122,9 +122,12 @@ export const draftSchema = yup.object({
   target: yup.string().oneOf(['class', 'rooms'], 'Choose who it is for.').default('class'),
 });
 
-/** Without `sessionId` it is homework. Null `roomIds` are the whole class, whatever the target. */
+/**
+ * A null `sessionId` is homework; left out, it is the course's live class if there is one. Null
+ * `roomIds` are the whole class, whatever the target.
+ */
 export const launchSchema = aboutActivity({
-  sessionId: id().nullable().default(null),
+  sessionId: id().nullable().optional(),
   roomIds: yup.array(id()).min(1, 'Choose at least one room.').max(LIMITS.maxRooms).nullable(),
 });
 

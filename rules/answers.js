@@ -4,11 +4,16 @@ import { cleanText } from './fields.js';
 const isOption = (question, value) =>
   Number.isInteger(value) && value >= 0 && value < question.options.length;
 
+const arePicks = (question, value, most) =>
+  Array.isArray(value) && value.length <= most && value.every((pick) => isOption(question, pick));
+
 const SHAPES = {
-  single: { fits: isOption, wanted: 'one of its options' },
+  single: {
+    fits: (question, value) => isOption(question, value) || arePicks(question, value, 1),
+    wanted: 'one of its options',
+  },
   multi: {
-    fits: (question, value) =>
-      Array.isArray(value) && value.every((pick) => isOption(question, pick)),
+    fits: (question, value) => arePicks(question, value, ACTIVITY_LIMITS.options),
     wanted: 'a list of its options',
   },
   text: {
@@ -54,3 +59,18 @@ export const tidyAnswers = (answers) =>
   );
 
 export const answeredCount = (answers) => Object.keys(tidyAnswers(answers)).length;
+
+/**
+ * An attempt's `{ answers, answeredAt }` with `changes` that were made at `changedAt`. Each question
+ * keeps its newest answer, so a device that was offline loses nothing to work on other questions.
+ */
+export function withChanges(attempt, changes, changedAt) {
+  const answers = { ...attempt.answers };
+  const answeredAt = { ...attempt.answeredAt };
+  for (const [questionId, value] of Object.entries(changes)) {
+    if (changedAt < answeredAt[questionId]) continue;
+    answers[questionId] = value;
+    answeredAt[questionId] = Number(changedAt);
+  }
+  return { answers: tidyAnswers(answers), answeredAt };
+}

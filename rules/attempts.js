@@ -74,6 +74,9 @@ export function nextCheckTime(activity, runningAttempts, now) {
       timeOf(now) + limitMs(activity),
       timerEnd > timeOf(now) ? timerEnd : timeOf(now) + LAST_ATTEMPTS_CHECK_MS,
     );
+  } else if (!hasRunOut(activity, null, now)) {
+    // A first answer can still be saved during the grace.
+    times.push(attemptDeadline(activity, null) + 1);
   }
   return Math.min(...times);
 }

@@ -29,14 +29,15 @@ export function gradeCell({ type, state }, work, { releasedOnly }) {
 
 /**
  * `{ total, possible }` for one student's `grades`, a cell per activity. Only assigned work is
- * possible, and with `releasedOnly` only released work counts.
+ * possible. With `releasedOnly`, work that still waits for its release or its grade is left out.
  */
 export function totalsOf(activities, grades, { releasedOnly }) {
   let total = 0;
   let possible = 0;
   activities.forEach(({ state, totalPoints }, index) => {
     const cell = grades[index];
-    if (cell === 'not_assigned' || (releasedOnly && state !== 'released')) return;
+    const waiting = state !== 'released' || cell === 'not_graded';
+    if (cell === 'not_assigned' || (releasedOnly && waiting)) return;
     possible += totalPoints;
     if (typeof cell === 'number') total += cell;
   });

@@ -34,9 +34,9 @@ test('only a real score of 0 shows as 0, and only assigned work is possible', ()
   });
 });
 
-test("a student's own totals count only released work", () => {
+test("a student's own totals count only released work, and never ungraded work as 0", () => {
   const { cells, total, possible } = rowOf(COLUMNS, STUDENT);
-  assert.deepEqual([cells[5], total, possible], ['Not yet released', 0.1, 40]);
+  assert.deepEqual([cells[5], total, possible], ['Not yet released', 0.1, 30]);
 });
 
 test("a student's row is the same whatever their unreleased grades are", () => {

@@ -67,7 +67,7 @@ export function useActivityActions(activity) {
         message: 'The whole class gets it as homework, and it can no longer be edited.',
         confirmLabel: 'Launch',
       },
-      () => api.post(ACTIVITIES.launch(id)),
+      () => api.post(ACTIVITIES.launch(id), { sessionId: null }),
     ),
     close: useConfirmed(
       {

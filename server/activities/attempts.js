@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { isEqual, max, min } from 'date-fns';
+import { clamp, isEqual, max, min } from 'date-fns';
 
 import { aboutActivity, byQuestion } from '#rules/activities.js';
-import { answersProblem, tidyAnswers } from '#rules/answers.js';
+import { answeredCount, answersProblem, tidyAnswers, withChanges } from '#rules/answers.js';
 import { hasRunOut, isOpen, judgeSubmit } from '#rules/attempts.js';
 import { instant } from '#rules/fields.js';
 
@@ -15,13 +15,18 @@ import { lockWork } from './lookups.js';
 import { countVersions, holdVersion, submitSavedAnswers } from './versions.js';
 import { ownSubmissionView, studentView } from './views.js';
 
-/** An attempt shows a timed activity's questions, so one cannot begin once that has closed. */
-function beginAttempt(tx, services, { activity, userId, now }) {
-  if (activity.timeLimitMin && !isOpen(activity, now)) throw conflict('This activity is closed.');
+/** An attempt shows a timed activity's questions, so once it has closed only answers begin one. */
+function beginAttempt(tx, services, { activity, userId, input, now }) {
+  const { answers = {}, submittedAt = now } = input;
+  const open = isOpen(activity, now);
+  if (activity.timeLimitMin && !open && answeredCount(answers) === 0) {
+    throw conflict('This activity is closed.');
+  }
+  const startedAt = open ? clamp(submittedAt, { start: activity.launchedAt, end: now }) : now;
   announceProgress(tx, services, activity);
   return tx.row(
     'insert into submissions (activity_id, user_id, started_at) values ($1, $2, $3) returning *',
-    [activity.id, userId, now],
+    [activity.id, userId, startedAt],
   );
 }
 
@@ -37,7 +42,6 @@ async function start(tx, services, work) {
   return studentView(activity, submission ?? (await beginAttempt(tx, services, work)));
 }
 
-/** Merges question by question, so that a second device cannot blank what the first one saved. */
 async function autosave(tx, services, work) {
   const { activity, input, now } = work;
   const attempt = work.submission ?? (await beginAttempt(tx, services, work));
@@ -46,14 +50,11 @@ async function autosave(tx, services, work) {
 
   const changes = await checkAnswers(tx, work);
   const changedAt = min([input.changedAt ?? now, now]);
-  const merged =
-    changedAt >= attempt.changedAt
-      ? { ...attempt.answers, ...changes }
-      : { ...changes, ...attempt.answers };
+  const { answers, answeredAt } = withChanges(attempt, changes, changedAt);
   const saved = await tx.row(
-    `update submissions set answers = $2, changed_at = $3, revision = revision + 1
+    `update submissions set answers = $2, answered_at = $3, changed_at = $4, revision = revision + 1
      where id = $1 returning *`,
-    [attempt.id, tidyAnswers(merged), max([changedAt, attempt.changedAt ?? 0])],
+    [attempt.id, answers, answeredAt, max([changedAt, attempt.changedAt ?? 0])],
   );
   announceProgress(tx, services, activity);
   return ownSubmissionView(activity, saved);
@@ -71,7 +72,10 @@ async function storeVersion(tx, services, { activity, submission, now }, attempt
   return holdVersion(tx, onTime, version);
 }
 
-/** Safe to repeat: the same answers are stored once, however often they arrive. */
+/**
+ * Safe to repeat: the same answers are stored once, however often they arrive. A question that is
+ * left out keeps its saved answer, so a second device cannot blank what the first one saved.
+ */
 async function submit(tx, services, work) {
   const { activity, input, now } = work;
   const attempt = work.submission ?? (await beginAttempt(tx, services, work));
@@ -79,7 +83,7 @@ async function submit(tx, services, work) {
   const sameTap = !attempt.automatic && isEqual(attempt.submittedAt, input.submittedAt);
   if (sameTap) return ownSubmissionView(activity, attempt);
 
-  const answers = tidyAnswers(await checkAnswers(tx, work));
+  const answers = tidyAnswers({ ...attempt.answers, ...(await checkAnswers(tx, work)) });
   const { submittedAt, flag } = judgeSubmit(activity, attempt, {
     tappedAt: input.submittedAt,
     now,

@@ -55,11 +55,27 @@ test('a timed activity gives its questions only once the attempt starts, and sta
   for (const again of [second, await start()]) assert.deepEqual(again.submission, first.submission);
 });
 
-test('a closed timed activity cannot be started, by any route', async () => {
-  const { instructor, student, quiz, start, save, submit } = await homework({ timeLimitMin: 5 });
-  await releaseGrades(instructor, quiz);
-  for (const attempt of [start, save, submit]) await assert.rejects(attempt(), /is closed/);
+test('a closed timed activity shows its questions by no route, yet stores late answers', async () => {
+  const { instructor, student, quiz, submit, stored } = await homework({ timeLimitMin: 5 });
+  await closeActivity(instructor, quiz);
+  await advance(MINUTE);
+  for (const send of [startAttempt, saveAnswers, submitAnswers]) {
+    await assert.rejects(send(student, quiz, {}), /is closed/);
+  }
+  await assert.rejects(submitAnswers(student, quiz, { guess: 0 }), { status: 400 });
   assert.equal((await student.get(`/activities/${quiz.id}`)).questions, null);
+
+  await submit(7);
+  assert.deepEqual(outcomeOf(await stored()), { points: null, automatic: false, flags: ['late'] });
+});
+
+test('a submit alone is enough, keeps its tap time, and may list a single choice', async () => {
+  const { student, quiz, stored } = await homework({ timeLimitMin: 5 });
+  const tappedAt = fromNow(MINUTE);
+  await advance(3 * MINUTE);
+  const own = await submitAnswers(student, quiz, inOrder(quiz, [[0], 1, [0], []]), tappedAt);
+  assert.equal(own.submittedAt, tappedAt.toJSON());
+  assert.deepEqual(outcomeOf(await stored()), { points: 2, automatic: false, flags: [null] });
 });
 
 test('autosave merges by question, and an older change does not undo a newer one', async () => {
@@ -75,10 +91,24 @@ test('autosave merges by question, and an older change does not undo a newer one
   assert.deepEqual(await resumed(), {});
 });
 
+test('work on a second device loses nothing that was written on the first', async () => {
+  const { student, quiz } = await homework({ questions: MIXED_QUESTIONS });
+  const essay = (text) => inOrder(quiz, [undefined, undefined, text]);
+  await saveAnswers(student, quiz, essay('To gr'));
+  const finishedOfflineAt = fromNow(MINUTE);
+  await advance(2 * MINUTE);
+  await saveAnswers(student, quiz, inOrder(quiz, [1, [0]]));
+  await saveAnswers(student, quiz, essay('To grow and to heal'), finishedOfflineAt);
+
+  const { answers } = await submitAnswers(student, quiz, inOrder(quiz, [0, null]));
+  assert.deepEqual(answers, inOrder(quiz, [0, undefined, 'To grow and to heal']));
+});
+
 test('answers that do not fit are refused, and what was saved stays', async () => {
   const { student, quiz, stored } = await homework({ questions: MIXED_QUESTIONS });
   await saveAnswers(student, quiz, inOrder(quiz, [0]));
   const misfits = [[3], [[0, 1]], ['0'], [0, 1], [0, [7]], [0, [], 5], [0, [], 'x'.repeat(3001)]];
+  misfits.push([0, Array(2001).fill(0)]);
   const others = [{ other: 1 }, [0], 'text', inOrder(quiz, [0, [], '', { fileUrl: 'cell.png' }])];
 
   for (const answers of [...misfits.map((values) => inOrder(quiz, values)), ...others]) {
@@ -120,6 +150,15 @@ for (const [ending, [details, reachEnd]] of Object.entries(ENDINGS)) {
     assert.deepEqual(outcomeOf(await stored()), { points: 3, automatic: true, flags });
   });
 }
+
+test('first answers that are saved during the grace are submitted when it ends', async () => {
+  const { instructor, quiz, save, stored } = await homework();
+  await closeActivity(instructor, quiz);
+  await advance(GRACE_MS / 3);
+  await save(6);
+  await advance(GRACE_MS);
+  assert.deepEqual(outcomeOf(await stored()), { points: 6, automatic: true, flags: [null] });
+});
 
 test('a tap within the limit that arrives later replaces the automatic submit', async () => {
   const { save, submit, stored } = await homework({ timeLimitMin: 5 });

@@ -4,8 +4,9 @@ import { aboutActivity, byQuestion, marksSchema } from '#rules/activities.js';
 import { id, wholeNumber } from '#rules/fields.js';
 import { gradeOf, questionsToMark, scoreSubmission } from '#rules/scoring.js';
 
-import { conflict, invalid, notFound } from '../core/errors.js';
+import { conflict, forbidden, invalid, notFound } from '../core/errors.js';
 import { parse, route } from '../core/operations.js';
+import { byName } from '../records/students.js';
 import { lockWork } from './lookups.js';
 import { countVersions } from './versions.js';
 
@@ -33,7 +34,6 @@ async function withVersions(db, submission) {
 
 /** Changes only the questions named, so that two graders can share a submission. Null clears. */
 async function mark(tx, services, { activity, submission }, input) {
-  if (submission.state === 'in_progress') throw conflict('These answers are not submitted yet.');
   if ((input.revision ?? submission.revision) !== submission.revision) {
     throw conflict('Newer answers have arrived. Look at them before giving points.');
   }
@@ -68,10 +68,14 @@ const reviewRoute = (name, fields, step) =>
   route(name, {
     capability: 'grade',
     schema: aboutActivity({ submissionId: id(), ...fields }),
-    handler: ({ input }, services) =>
+    handler: ({ input, actor }, services) =>
       services.db.transaction(async (tx) => {
         const { userId } = await findSubmission(tx, input);
+        if (userId === actor.userId) throw forbidden('You cannot grade your own work.');
         const work = await lockWork(tx, input.activityId, userId);
+        if (work.submission.state === 'in_progress') {
+          throw conflict('This student is still working, and has not submitted yet.');
+        }
         return withVersions(tx, await step(tx, services, work, input));
       }),
   });
@@ -86,10 +90,10 @@ export const gradingRoutes = [
         `select student_work.id, activity_id, user_id, display_name as name, state, started_at,
            submitted_at, received_at, automatic, late, flagged, auto_score, manual_score
          from student_work join users on users.id = user_id
-         where activity_id = $1 order by lower(display_name), user_id`,
+         where activity_id = $1 order by email`,
         [input.activityId],
       );
-      return rows.map((row) => ({ ...row, points: gradeOf(row) }));
+      return rows.sort(byName).map((row) => ({ ...row, points: gradeOf(row) }));
     },
   }),
 

@@ -204,3 +204,53 @@ test('late answers get their grade when staff accept them, and stay marked late'
   assert.equal((await accept(instructor, late, late.versions[0])).late, true);
   assert.deepEqual(await gradesOf(quiz), [{ points: 10, released: true }]);
 });
+
+test('a held version cannot be accepted over answers that are still being written', async () => {
+  const { instructor, students, quiz, submit, stored } = await mixedWork();
+  const tappedAt = clock.now();
+  await advance(MINUTE);
+  await saveAnswers(students[0], quiz, inOrder(quiz, [_, _, 'A better answer']));
+  await submit('From the other device', tappedAt);
+
+  const held = await stored();
+  await assert.rejects(accept(instructor, held, held.versions[0]), /still working/);
+  assert.deepEqual((await stored()).answers, held.answers);
+});
+
+test('work outlasts a removal and a promotion, and nobody grades their own', async () => {
+  const { instructor, students, course, quiz, submit, mark } = await mixedWork();
+  const [student] = students;
+  const member = `/courses/${course.id}/members/${student.id}`;
+  async function cellsInGradebook() {
+    const gradebook = await instructor.get(`/courses/${course.id}/gradebook`);
+    return gradebook.students.find(({ userId }) => userId === student.id)?.grades;
+  }
+  await submit();
+  const own = await mark([_, _, ' 1 ', 2]);
+
+  await instructor.request('DELETE', member);
+  await assert.rejects(submit('Another'), { code: 'removed' });
+  assert.equal(await cellsInGradebook(), undefined);
+  await closeActivity(instructor, await launchQuiz({ instructor, course }));
+  const invitation = { email: student.user.email, role: 'student' };
+  await instructor.post(`/courses/${course.id}/invitations`, invitation);
+  assert.deepEqual(await cellsInGradebook(), [6.5, 'not_assigned']);
+
+  await instructor.request('PATCH', `/courses/${course.id}`, { taGrading: true });
+  await instructor.request('PATCH', member, { role: 'ta' });
+  assert.equal(await cellsInGradebook(), undefined);
+  await assert.rejects(givePoints(student, own, inOrder(quiz, [_, _, 4])), /your own work/);
+  await instructor.request('PATCH', member, { role: 'student' });
+  assert.deepEqual(await cellsInGradebook(), [6.5, 'not_assigned']);
+});
+
+test('submissions are listed in the order of the gradebook', async () => {
+  const names = ['ben', 'Émile', 'Student 2', 'Student 10', 'Zoe'];
+  const lesson = await school.openCourse({ students: names });
+  const quiz = await launchQuiz(lesson);
+  const rows = await lesson.instructor.get(`/activities/${quiz.id}/submissions`);
+  assert.deepEqual(
+    rows.map((row) => row.name),
+    names,
+  );
+});

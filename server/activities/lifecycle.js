@@ -78,8 +78,18 @@ function refuseIfUnready(draft, roomIds, now) {
   }
 }
 
-async function launch(tx, services, { activityId, sessionId, ...input }, actor) {
+async function liveClassId(tx, courseId) {
+  const session = await tx.row(
+    `select id from sessions where course_id = $1 and state = 'live'
+     order by went_live_at desc limit 1`,
+    [courseId],
+  );
+  return session?.id ?? null;
+}
+
+async function launch(tx, services, { activityId, ...input }, actor) {
   refuseIfArchived(actor);
+  const { sessionId = await liveClassId(tx, actor.courseId) } = input;
   const roomIds = input.roomIds && [...new Set(input.roomIds)];
   await lockAudience(tx, actor.courseId, { sessionId, roomIds });
   const now = services.clock.now();

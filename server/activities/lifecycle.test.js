@@ -113,6 +113,17 @@ test('two launches at once launch it once', async () => {
   assert.equal(launched.length, 1);
 });
 
+test('a plain launch during a class is in that class, unless it is asked for as homework', async () => {
+  const lesson = await school.openClass({ students: 1 });
+  const reports = heardBy(lesson.instructor, ACTIVITY_EVENTS.progress);
+  const launch = async (body) =>
+    lesson.instructor.post(`/activities/${(await createQuiz(lesson)).id}/launch`, body);
+
+  assert.equal((await launch({ sessionId: null })).sessionId, null);
+  await answerQuiz(lesson.students[0], await launch());
+  await eventually(() => assert.equal(reports.at(-1).submitted, 1));
+});
+
 test('a launch needs a live class of its own course, and a course that is not archived', async () => {
   const [lesson, other] = await Promise.all([school.openClass(), school.openClass()]);
   await assert.rejects(launchQuiz({ ...lesson, session: other.session }), { status: 404 });

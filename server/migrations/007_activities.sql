@@ -43,8 +43,9 @@ create table submissions (
   -- Goes up whenever the answers are written, so that a stale copy can be told from a fresh one.
   revision int not null default 0,
   started_at timestamptz not null,
-  -- The last answer change that the server saw.
+  -- The last answer change that the server saw, and the same by question id in milliseconds.
   changed_at timestamptz,
+  answered_at jsonb not null default '{}',
   -- When Submit was tapped, and when that reached the server.
   submitted_at timestamptz,
   received_at timestamptz,

@@ -4,6 +4,7 @@ import { userIdsOf } from '../classroom/seats.js';
 
 // The database's own order depends on its locale, and may put "Émile" after "Zoe".
 const names = new Intl.Collator('en', { numeric: true });
+export const byName = (a, b) => names.compare(a.name, b.name);
 
 /** Keeps the rows of the students listed in $2, and gives each its `place` in that list. */
 export const JOIN_STUDENTS = `join (
@@ -28,6 +29,6 @@ export async function readableStudents(db, actor) {
      order by email`,
     [actor.courseId, actor.userId, ownOnly],
   );
-  students.sort((a, b) => names.compare(a.name, b.name));
+  students.sort(byName);
   return { ownOnly, students, studentIds: userIdsOf(students) };
 }
