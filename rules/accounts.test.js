@@ -11,7 +11,14 @@ fc.configureGlobal({ seed: 2, numRuns: 300 });
 const email = 'ada@school.example';
 
 test('an address is the same in any case, with spaces, or as a mail program copies it', () => {
-  const wrappers = fc.constantFrom(['', ''], [' ', '\n'], ['Ada <', '>'], ['\u200B', '\u00A0']);
+  const wrappers = fc.constantFrom(
+    ['', ''],
+    [' ', '\n'],
+    ['Ada <', '>'],
+    ['"Zoë, A" <', '>;'],
+    ['mailto:', ','],
+    ['\u200B\u200E', '\u00A0'],
+  );
   fc.assert(
     fc.property(fc.mixedCase(fc.emailAddress()), wrappers, (address, [before, after]) => {
       fc.pre(address.length < 240);
@@ -19,6 +26,18 @@ test('an address is the same in any case, with spaces, or as a mail program copi
       assert.equal(read.email, address.toLowerCase());
     }),
   );
+});
+
+test('an address that cannot be used is told why', () => {
+  for (const [typed, reason] of [
+    ['josé@school.example', /without accents/],
+    ['Ada <ada@school.example>, Bo <bo@school.example>', /one e-mail address at a time/],
+    ['ada@gmail', /like name@school.edu/],
+    ['ada lovelace@school.example', /like name@school.edu/],
+    [' ', /Enter an e-mail address\./],
+  ]) {
+    assert.throws(() => codeRequestSchema.validateSync({ email: typed }), reason);
+  }
 });
 
 test('a code keeps its leading zeros through spaces, dashes and wide digits', () => {
@@ -53,5 +72,7 @@ test('a name that is accepted is one storable line, which cleaning again leaves 
 });
 
 test('a name of nothing but invisible characters is asked for again', () => {
-  assert.throws(() => profileSchema.validateSync({ displayName: ' \u200B\n' }), /Enter your name/);
+  for (const displayName of [' \u200B\n', '\u3164', '\u200E \u2060']) {
+    assert.throws(() => profileSchema.validateSync({ displayName }), /Enter your name/);
+  }
 });

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as yup from 'yup';
 
 import { LIMITS } from './limits.js';
@@ -9,12 +10,18 @@ yup.setLocale({ mixed: { notType: ({ path }) => `${path} has the wrong type.` } 
 // pairs: invisible, and some cannot be stored.
 const UNPRINTABLE =
   // eslint-disable-next-line no-control-regex
-  /[\u0000-\u0008\u000B-\u001F\u007F\u200B\u202A-\u202E\uFEFF\uD800-\uDFFF]/gu;
+  /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\u200B\u202A-\u202E\u2066-\u2069\uFEFF\uD800-\uDFFF]/gu;
+
+// Joiners, direction marks and fillers: some scripts need them, but they draw nothing themselves.
+const UNSEEN = /\p{Default_Ignorable_Code_Point}/gu;
 
 /** A yup transform that leaves values of other types for the type check to refuse. */
 export const onText = (change) => (value) => (typeof value === 'string' ? change(value) : value);
 
 export const cleanText = (value) => value.replace(UNPRINTABLE, '').normalize('NFC').trim();
+
+/** For codes and addresses, which pick up wide letters and unseen marks when typed or copied. */
+const plainText = (value) => cleanText(value.normalize('NFKC').replace(UNSEEN, ''));
 
 /** Text that may span lines. */
 export const paragraph = (label, maxLength) =>
@@ -26,7 +33,23 @@ export const paragraph = (label, maxLength) =>
 
 /** One line of text, with runs of white space closed up. */
 export const line = (label, maxLength) =>
-  paragraph(label, maxLength).transform(onText((value) => value.replace(/\s+/g, ' ')));
+  paragraph(label, maxLength).transform(
+    onText((value) => (plainText(value) ? value.replace(/\s+/g, ' ') : '')),
+  );
+
+/** A code of the given `shape`, typed in any case and with any separators. */
+export const typedCode = (shape, hint) =>
+  yup
+    .string()
+    .transform(
+      onText((value) =>
+        plainText(value)
+          .replace(/[\s._\u2010-\u2015-]/g, '')
+          .toUpperCase(),
+      ),
+    )
+    .matches(shape, hint)
+    .required(hint);
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -49,20 +72,47 @@ export const wholeNumber = (label, min, max) => {
   return yup.number().typeError(message).integer(message).min(min, message).max(max, message);
 };
 
+const WITH_ZONE = /^[\d-]{10}[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
+
+// yup would read a time without a zone in the server's own, and 31 February as a day in March.
+const readInstant = (text) => (WITH_ZONE.test(text) ? parseISO(text) : new Date(NaN));
+
 export const instant = (label) => {
   const message = `${label} must be a date and time between the years 2000 and 2100.`;
+  const asText = `${label} must be a date and time with its zone, like 2027-03-02T09:30Z.`;
   return yup
     .date()
-    .typeError(message)
+    .transform((value, given) => (typeof given === 'string' ? readInstant(given.trim()) : value))
+    .typeError(({ originalValue }) => (typeof originalValue === 'string' ? asText : message))
     .min(new Date('2000-01-01T00:00:00Z'), message)
     .max(new Date('2100-01-01T00:00:00Z'), message);
 };
 
-/** Also takes an address as mail programs copy it: `Ada <ada@school.example>`. */
+function bareAddress(value) {
+  const text = plainText(value).replace(/[,;.]$/, '');
+  const address = text.match(/^[^<>]*<([^<>]*)>$/)?.[1] ?? text;
+  return address
+    .trim()
+    .toLowerCase()
+    .replace(/^mailto:/, '');
+}
+
+const wellFormedAddress = yup
+  .string()
+  .email()
+  .matches(/\.[^.@]+$/);
+
+function addressProblem({ value }) {
+  if (/@[^@]+@/.test(value)) return 'Enter one e-mail address at a time.';
+  if (/[^ -~]/.test(value)) return 'Enter the address in Latin letters, without accents.';
+  return 'Enter an e-mail address like name@school.edu.';
+}
+
+/** Also takes an address as mail programs copy it: `Ada <ada@school.example>;`. */
 export const emailAddress = () =>
   line('E-mail address', 254)
-    .transform(onText((value) => (value.match(/<([^<>]*)>$/)?.[1] ?? value).trim().toLowerCase()))
-    .email('Enter an e-mail address like name@school.edu.')
+    .transform(onText(bareAddress))
+    .test('address', addressProblem, (value) => !value || wellFormedAddress.isValidSync(value))
     .required('Enter an e-mail address.');
 
 export const nothing = yup.object({});

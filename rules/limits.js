@@ -23,10 +23,11 @@ export const LIMITS = {
 
 export const SIGN_IN = {
   codeDigits: 6,
+  longCodeDigits: 16,
   codeLifetimeMs: 10 * MINUTE,
   triesPerCode: 5,
   liveCodesPerAddress: 8,
-  dailyCodesPerAddress: 40,
+  dailyCodesPerAddress: 12,
   tokenLifetimeMs: 90 * DAY,
 };
 

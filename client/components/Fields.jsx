@@ -1,3 +1,4 @@
+import { useField } from 'formik';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/Input';
@@ -37,11 +38,22 @@ export function LinkField(props) {
   return <TextField inputMode="url" autoCapitalize="none" autoCorrect={false} {...props} />;
 }
 
+const LONGEST_IN_LARGE_TYPE = 9;
+
 /** A short code, large enough to compare with one on a board or in a message. */
 export function CodeField(props) {
-  return <TextField submits autoFocus autoCorrect={false} style={styles.code} {...props} />;
+  const [{ value }] = useField(props.name);
+  const style = [styles.code, value.length > LONGEST_IN_LARGE_TYPE && styles.long];
+  return <TextField submits autoFocus autoCorrect={false} style={style} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: FONTS.medium, fontSize: 24, letterSpacing: 6, textAlign: 'center' },
+  code: {
+    minHeight: 56,
+    fontFamily: FONTS.medium,
+    fontSize: 24,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
+  long: { fontSize: 18, letterSpacing: 0 },
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { SIGN_IN } from '#rules/limits.js';
+import { DAY, SIGN_IN } from '#rules/limits.js';
 
 import { inBatches } from '../../simulation/school.js';
 import { serveForTests } from '../../testing/server.js';
@@ -15,6 +15,11 @@ async function askForCode(email) {
   return mailbox.readCode(email);
 }
 const verify = (email, code) => stranger.post('/auth/verify', { email, code });
+const longCodeFor = (email) =>
+  mailbox
+    .messagesFor(email)
+    .at(-1)
+    .text.match(/(\d{4} ){3}\d{4}/)[0];
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
 test('a code signs in once, however the address and code are typed', async () => {
@@ -52,6 +57,42 @@ test('one address cannot be flooded with codes', async () => {
   await assert.rejects(askForCode('a@flood.example'), { status: 429 });
 });
 
+test("using up someone's tries and codes does not lock them out", async () => {
+  const email = 'victim@school.example';
+  for (let sent = 0; sent < SIGN_IN.liveCodesPerAddress; sent++) await askForCode(email);
+  for (let tried = 0; tried < SIGN_IN.triesPerCode * 2; tried++) {
+    await assert.rejects(verify(email, '0'.repeat(SIGN_IN.longCodeDigits)), /not right/);
+  }
+  await assert.rejects(askForCode(email), /Use the newest/);
+  await assert.rejects(verify(email, mailbox.readCode(email)), /long code/);
+
+  assert.equal((await verify(email, longCodeFor(email))).user.email, email);
+  await assert.rejects(verify(email, longCodeFor(email)), /expired/);
+});
+
+test('past its daily allowance an address gets one long code at a time, which expires', async () => {
+  const email = 'besieged@school.example';
+  for (let sent = 0; sent < SIGN_IN.dailyCodesPerAddress; sent++) {
+    await askForCode(email);
+    await advance(SIGN_IN.codeLifetimeMs);
+  }
+  await assert.rejects(verify(email, longCodeFor(email)), /expired/);
+
+  await askForCode(email);
+  await assert.rejects(askForCode(email), { status: 429 });
+  assert.doesNotMatch(mailbox.messagesFor(email).at(-1).text, /\d{6}/);
+  await assert.rejects(verify(email, '123456'), /long code/);
+  assert.equal((await verify(email, longCodeFor(email))).user.email, email);
+});
+
+test('an address cannot add recipients or headers to its message', async () => {
+  for (const glue of ['\r\nBcc: ', ', ', ';', '> <']) {
+    const email = `ada@school.example${glue}spy@school.example`;
+    await assert.rejects(askForCode(email), { status: 400, field: 'email' });
+  }
+  assert.deepEqual(mailbox.messagesFor('spy@school.example'), []);
+});
+
 test('many people behind one address sign in together', async () => {
   const people = await inBatches([...Array(120).keys()], (n) => school.signUp(`Person ${n}`));
   assert.equal(new Set(people.map((person) => person.id)).size, 120);
@@ -87,4 +128,13 @@ test('signing out ends that token and its socket', async () => {
   await person.post('/auth/sign-out');
   await assert.rejects(person.get('/me'), { status: 401 });
   await eventually(() => assert.equal(person.socket.connected, false));
+});
+
+test('a token lasts while the app is opened now and then, and ends when it is not', async () => {
+  const [regular, absent] = [await school.signUp('Regular'), await school.signUp('Absent')];
+  await advance(SIGN_IN.tokenLifetimeMs - DAY);
+  await regular.get('/me');
+  await advance(2 * DAY);
+  assert.deepEqual(await regular.get('/courses'), []);
+  await assert.rejects(absent.get('/me'), { status: 401 });
 });

@@ -7,14 +7,15 @@ import { invalid } from '../core/errors.js';
 import { route } from '../core/operations.js';
 import { repeat } from '../core/repeat.js';
 import { forgetOldCodes, redeemCode, sendCode } from './codes.js';
-import { signIn } from './signIn.js';
+import { renewSignIn, signIn } from './signIn.js';
 
 // Stands in until the person picks a name. It is not made from their address, which is private.
 const PLACEHOLDER_NAME = 'New member';
 
 const CODE_PROBLEMS = {
   wrong: 'That code is not right. Check it and try again.',
-  expired: 'That code has expired or was tried too often. Ask for a new one.',
+  spent: 'That code was tried too often. Ask for a new one, or enter the long code in the e-mail.',
+  expired: 'That code has expired. Ask for a new one.',
 };
 
 const routes = [
@@ -82,7 +83,10 @@ const routes = [
   route('GET /me', {
     capability: 'readAccount',
     schema: nothing,
-    handler: ({ actor }, { db }) => db.row('select * from users where id = $1', [actor.userId]),
+    async handler({ actor, tokenHash }, services) {
+      await renewSignIn(services, tokenHash);
+      return services.db.row('select * from users where id = $1', [actor.userId]);
+    },
   }),
 
   route('PATCH /me', {

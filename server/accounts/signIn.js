@@ -4,6 +4,8 @@ import { SIGN_IN } from '#rules/limits.js';
 
 import { hashSecret, randomSecret } from '../core/secrets.js';
 
+const expiryFrom = (clock) => addMilliseconds(clock.now(), SIGN_IN.tokenLifetimeMs);
+
 /**
  * Gives `user`, a row of users, a new token. `previous` is whoever this device was signed in as: a
  * guest's place in class passes to the account that they have just proved.
@@ -13,7 +15,7 @@ export async function signIn(tx, { clock, runHooks }, user, previous) {
   await tx.row('insert into tokens (hash, user_id, expires_at) values ($1, $2, $3)', [
     hashSecret(token),
     user.id,
-    addMilliseconds(clock.now(), SIGN_IN.tokenLifetimeMs),
+    expiryFrom(clock),
   ]);
   if (user.verified) {
     const guestId = previous && !previous.verified ? previous.userId : null;
@@ -21,3 +23,7 @@ export async function signIn(tx, { clock, runHooks }, user, previous) {
   }
   return { token, user };
 }
+
+/** The app asks for this each time it opens, so a token in use never runs out during a class. */
+export const renewSignIn = ({ db, clock }, tokenHash) =>
+  db.row('update tokens set expires_at = $2 where hash = $1', [tokenHash, expiryFrom(clock)]);

@@ -35,7 +35,9 @@ create table tokens (
 create table sign_in_codes (
   id uuid primary key,
   email text not null,
-  hash text not null,
+  -- Null past the address's daily allowance.
+  short_hash text,
+  long_hash text not null,
   tries_left int not null,
   created_at timestamptz not null
 );

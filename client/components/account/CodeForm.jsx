@@ -10,22 +10,30 @@ import { requestCode, signInByCode } from '@/services/account';
 import { codeCheckSchema } from '#rules/accounts.js';
 import { MINUTE, SIGN_IN } from '#rules/limits.js';
 
-export function CodeForm({ email, delivery, onBack }) {
+function WhereToLook({ email, delivery, heldBack }) {
+  if (heldBack) return <Notice icon="mail" message={heldBack} detail={email} />;
+  if (delivery === 'terminal') {
+    return (
+      <Notice
+        icon="terminal"
+        message="Your code is printed in the server's terminal"
+        detail={`This server has no mail set up, so nothing was sent to ${email}.`}
+      />
+    );
+  }
+  return (
+    <Lead>
+      We sent a code to {email}. It works for {SIGN_IN.codeLifetimeMs / MINUTE} minutes.
+    </Lead>
+  );
+}
+
+export function CodeForm({ email, onBack, ...sending }) {
   const resend = useChangeInPlace(() => requestCode(email));
   return (
     <Form schema={codeCheckSchema} initialValues={{ email, code: '' }} onSubmit={signInByCode}>
       <>
-        {delivery === 'terminal' ? (
-          <Notice
-            icon="terminal"
-            message="Your code is printed in the server's terminal"
-            detail={`This server has no mail set up, so nothing was sent to ${email}.`}
-          />
-        ) : (
-          <Lead>
-            We sent a code to {email}. It works for {SIGN_IN.codeLifetimeMs / MINUTE} minutes.
-          </Lead>
-        )}
+        <WhereToLook email={email} {...sending} />
         <CodeField
           name="code"
           label={`${SIGN_IN.codeDigits}-digit code`}

@@ -49,7 +49,7 @@ function GuestForm({ email, onBack }) {
 
 /** From an e-mail address to its code, or by passkey. With `offersGuest` both can be skipped. */
 export function SignInSteps({ knownEmail = '', offersGuest }) {
-  const [{ step, email, delivery }, setProgress] = useState({ step: 'email', email: knownEmail });
+  const [{ step, email, ...sending }, setProgress] = useState({ step: 'email', email: knownEmail });
   const startOver = (typed) => setProgress({ step: 'email', email: typed });
 
   const guestButton = (typed) =>
@@ -62,14 +62,19 @@ export function SignInSteps({ knownEmail = '', offersGuest }) {
     );
 
   async function sendCode(values) {
-    setProgress({ step: 'code', ...values, ...(await requestCode(values.email)) });
+    const outcome = await requestCode(values.email).catch((failure) => {
+      // The codes that were sent already still work, so the person needs the box to type one in.
+      if (failure.code === 'codes_sent') return { heldBack: failure.message };
+      throw failure;
+    });
+    setProgress({ step: 'code', ...values, ...outcome });
   }
 
   if (step === 'guest') return <GuestForm email={email} onBack={startOver} />;
   if (step === 'code') {
     return (
       <>
-        <CodeForm email={email} delivery={delivery} onBack={() => startOver(email)} />
+        <CodeForm email={email} {...sending} onBack={() => startOver(email)} />
         {guestButton(email)}
       </>
     );
