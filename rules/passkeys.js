@@ -24,9 +24,10 @@ export const passkeyProofSchema = yup.object({
     type: yup.string().oneOf(['public-key']).required(),
     response: yup.object({
       clientDataJSON: encodedBytes(4000).required(),
-      attestationObject: encodedBytes(20000),
-      authenticatorData: encodedBytes(4000),
-      signature: encodedBytes(4000),
+      // Phones send null for the parts that an answer lacks.
+      attestationObject: encodedBytes(20000).nullable(),
+      authenticatorData: encodedBytes(4000).nullable(),
+      signature: encodedBytes(4000).nullable(),
     }),
   }),
 });

@@ -93,6 +93,18 @@ test('a proof from another site, another key or a device that checked nobody is 
   await refusedAsInvalid(verify(stranger, forged));
 });
 
+test('answers work in the shape that phones give them, with null for absent parts', async () => {
+  const absent = { attestationObject: null, authenticatorData: null, userHandle: null };
+  const fromPhone = ({ challenge, credential }) => ({
+    challenge,
+    credential: { ...credential, response: { ...absent, ...credential.response } },
+  });
+  const [person, device] = [await school.signUp('Ada'), createAuthenticator(publicUrl)];
+  await verify(person, fromPhone(await proofToAdd(person, device)));
+  const { user } = await verify(stranger, fromPhone(await proofToSignIn(device)));
+  assert.equal(user.id, person.id);
+});
+
 test('a damaged proof is refused', async () => {
   const person = await school.signUp('Ada Lovelace');
   for (const attestationObject of [undefined, '', 'AAAA', 'oWNmbXQ']) {
