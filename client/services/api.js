@@ -19,7 +19,10 @@ api.interceptors.request.use((config) => {
 });
 
 function readAnswer({ headers, config, data }) {
-  if (headers['x-server-time']) noteServerTime(Number(headers['x-server-time']), config.sentAt);
+  const serverTime = headers['x-server-time'];
+  if (serverTime) noteServerTime(Number(serverTime), config.sentAt);
+  // A captive portal or a web filter answers with a page of its own, and calls that a success.
+  else if (typeof data === 'string') throw unreachable();
   return data;
 }
 
