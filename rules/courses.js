@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { cleanText, emailAddress, flag, instant, line, onText, wholeNumber } from './fields.js';
+import { emailAddress, flag, id, instant, line, onText, typedCode, wholeNumber } from './fields.js';
 import { LIMITS } from './limits.js';
 import { meetingLinksSchema } from './meetingLinks.js';
 import { ROLES } from './permissions.js';
@@ -13,24 +13,18 @@ export const JOIN_CODE_ALPHABET = 'ACEFHJKMNPRTWXY3479';
 const JOIN_CODE_HINT = `A join code has ${JOIN_CODE_LENGTH} letters and digits.`;
 
 export const joinCourseSchema = yup.object({
-  joinCode: yup
-    .string()
-    .transform(
-      onText((value) =>
-        cleanText(value.normalize('NFKC'))
-          .replace(/[\s._\u2010-\u2015-]/g, '')
-          .toUpperCase(),
-      ),
-    )
-    .matches(new RegExp(`^[A-Z0-9]{${JOIN_CODE_LENGTH}}$`), JOIN_CODE_HINT)
-    .required(JOIN_CODE_HINT),
+  joinCode: typedCode(new RegExp(`^[A-Z0-9]{${JOIN_CODE_LENGTH}}$`), JOIN_CODE_HINT),
 });
 
 const TITLE_HINT = 'Enter a title.';
 const title = line('Title', LIMITS.courseTitleLength).min(1, TITLE_HINT);
 const term = line('Term', LIMITS.termLength);
 
+/** A request sent again with the same `clientId`, as after a timeout, creates nothing more. */
+const clientId = id().optional();
+
 export const courseSchema = yup.object({
+  clientId,
   title: title.required(TITLE_HINT),
   term: term.default(''),
 });
@@ -50,6 +44,7 @@ const meetingLinks = meetingLinksSchema.shape({
 
 /** Without `startsAt` the class starts now. Without `meetingLinks` its video is managed. */
 export const sessionSchema = yup.object({
+  clientId,
   startsAt: instant('Start').nullable().default(null),
   durationMin: wholeNumber('Duration', 1, LIMITS.sessionMinutes).required('Enter a duration.'),
   meetingLinks: meetingLinks.nullable().default(null),

@@ -69,3 +69,12 @@ test('a duration that is not a whole number of minutes says so', () => {
     assert.throws(() => sessionSchema.validateSync({ durationMin }), /whole number from 1 to 720/);
   }
 });
+
+test('a start keeps its zone across a change of clocks, and is refused without one', () => {
+  const read = (startsAt) => sessionSchema.validateSync({ startsAt, durationMin: 60 }).startsAt;
+  assert.deepEqual(read('2027-10-31T02:30+02:00'), new Date(Date.UTC(2027, 9, 31, 0, 30)));
+  assert.deepEqual(read('2027-10-31T02:30:00.000+01:00'), new Date(Date.UTC(2027, 9, 31, 1, 30)));
+  for (const unclear of ['2027-10-31T02:30', '2027-10-31', '03/04/2027', '2027-02-31T09:00Z']) {
+    assert.throws(() => read(unclear), /with its zone/);
+  }
+});

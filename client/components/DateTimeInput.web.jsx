@@ -14,11 +14,16 @@ export function DateTimeInput({ label, value, invalid, onChange }) {
   const input = useRef(null);
 
   // A half-typed date reads as empty. It becomes an invalid Date, so that the form refuses it
-  // instead of dropping it, and clearing has to wipe its parts by hand.
+  // instead of dropping it.
   const report = ({ target }) =>
     onChange(target.value || target.validity.badInput ? new Date(target.value) : null);
+
+  // Typing passes through other times, such as an hour that a change of clocks skips, so the box
+  // is left alone until the focus has moved on.
   useEffect(() => {
+    if (input.current === document.activeElement) return;
     if (!value) input.current.value = '';
+    else if (isValid(value)) input.current.value = whenText(value, "yyyy-MM-dd'T'HH:mm");
   }, [value]);
 
   return (
@@ -28,7 +33,6 @@ export function DateTimeInput({ label, value, invalid, onChange }) {
       max="9999-12-31T23:59"
       aria-label={label}
       aria-invalid={invalid}
-      value={isValid(value) ? whenText(value, "yyyy-MM-dd'T'HH:mm") : ''}
       style={[styles.box, invalid && styles.invalid, { colorScheme, boxSizing: 'border-box' }]}
       onChange={report}
       onBlur={report}

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import {
   courseChangeSchema,
   courseSchema,
@@ -13,13 +11,8 @@ import { isStaff } from '#rules/permissions.js';
 
 import { conflict, notAllowed, notFound } from '../core/errors.js';
 import { route } from '../core/operations.js';
+import { randomText } from '../core/randomText.js';
 import { announceCourse, announceMember } from './announce.js';
-
-const randomJoinCode = () =>
-  Array.from(
-    { length: JOIN_CODE_LENGTH },
-    () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)],
-  ).join('');
 
 export function refuseIfArchived(course) {
   if (course.archived) throw conflict('This course is archived.');
@@ -50,16 +43,23 @@ async function listCourses({ db, clock }, userId, courseId = null) {
 const showCourse = async (services, userId, courseId) =>
   (await listCourses(services, userId, courseId))[0];
 
-async function insertCourse(db, { title, term }, ownerId, now) {
+async function insertCourse(db, details, ownerId, now) {
+  const joinCode = randomText(JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH);
   const created = await db.row(
     `with course as (
-       insert into courses (title, term, join_code, owner_id, created_at)
-       values ($1, $2, $3, $4, $5) on conflict (join_code) do nothing returning id)
+       insert into courses (title, term, join_code, owner_id, created_at, client_id)
+       values ($1, $2, $3, $4, $5, $6) on conflict do nothing returning id)
      insert into memberships (course_id, user_id, role, added_at)
      select id, $4, 'instructor', $5 from course returning course_id`,
-    [title, term, randomJoinCode(), ownerId, now],
+    [details.title, details.term, joinCode, ownerId, now, details.clientId],
   );
-  return created?.courseId ?? insertCourse(db, { title, term }, ownerId, now);
+  if (created) return created.courseId;
+  const sentBefore = await db.row(
+    'update courses set title = $1, term = $2 where owner_id = $3 and client_id = $4 returning id',
+    [details.title, details.term, ownerId, details.clientId],
+  );
+  // Otherwise it was the join code that was taken.
+  return sentBefore?.id ?? insertCourse(db, details, ownerId, now);
 }
 
 /** Does nothing for someone who is a member already, or was removed. */

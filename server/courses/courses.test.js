@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+
+import { RATES } from '#rules/limits.js';
 
 import { serveForTests } from '../../testing/server.js';
 
@@ -84,4 +87,53 @@ test('meeting links must be https, are remembered, and are not listed to student
   assert.equal(remembered.url, 'https://meet.example/bio');
   const seen = [await students[0].get(path), await students[0].get('/courses')];
   assert.doesNotMatch(JSON.stringify(seen), /meet\.example/);
+});
+
+test('a request sent again makes one course and one class, as last described', async () => {
+  const teacher = await school.signUp('Ines');
+  const clientId = randomUUID();
+  const twice = (path, details) =>
+    Promise.all([1, 2].map(() => teacher.post(path, { ...details, clientId })));
+
+  await twice('/courses', { title: 'Potery' });
+  const course = await teacher.post('/courses', { title: 'Pottery', clientId });
+  assert.deepEqual(await teacher.get('/courses'), [{ ...course, title: 'Pottery' }]);
+  const colleague = await school.signUp('Otto');
+  assert.notEqual((await colleague.post('/courses', { title: 'Art', clientId })).id, course.id);
+
+  const path = `/courses/${course.id}/sessions`;
+  const [first, second] = await twice(path, { durationMin: 45 });
+  assert.deepEqual([second, await teacher.get(path)], [first, [{ ...first, state: 'live' }]]);
+});
+
+test('the roster lists staff first, then names as a dictionary would', async () => {
+  const students = ['Zoë', 'Émile', 'Student 10', 'ana', 'Student 2', 'Fay'];
+  const { course, instructor } = await school.openCourse({ students, teacher: 'Ines' });
+  const { members } = await instructor.get(`/courses/${course.id}/roster`);
+  assert.deepEqual(
+    members.map((member) => member.displayName),
+    ['Ines', 'ana', 'Émile', 'Fay', 'Student 2', 'Student 10', 'Zoë'],
+  );
+});
+
+test("a course's title stays text in an invitation's subject", async () => {
+  const { course, instructor } = await school.openCourse({
+    title: 'Économie\r\nBcc: spy@school.example',
+  });
+  const email = 'invited@school.example';
+  await instructor.post(`/courses/${course.id}/invitations`, { email, role: 'ta' });
+  const [{ subject }] = mailbox.messagesFor(email);
+  assert.equal(subject, 'You are invited to Économie Bcc: spy@school.example');
+  assert.deepEqual(mailbox.messagesFor('spy@school.example'), []);
+});
+
+test('guessing join codes is cut short, for that account alone', async () => {
+  const { course } = await school.openCourse();
+  const guesser = await school.signUp('Guesser');
+  for (let guess = 0; guess < RATES.joinCourse.points; guess++) {
+    await assert.rejects(guesser.post('/courses/join', { joinCode: '000000' }), { status: 404 });
+  }
+  await assert.rejects(guesser.post('/courses/join', course), { status: 429 });
+  const [student] = await school.enrol(course, 1);
+  assert.deepEqual(await rolesIn(student, course), ['instructor', 'student']);
 });

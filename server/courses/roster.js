@@ -1,12 +1,18 @@
 import { invitationSchema, roleSchema } from '#rules/courses.js';
 import { aboutCourse, id } from '#rules/fields.js';
 import { RATES } from '#rules/limits.js';
-import { isStaff, ROLE_LABELS } from '#rules/permissions.js';
+import { compareNames } from '#rules/names.js';
+import { isStaff, ROLE_LABELS, ROLES } from '#rules/permissions.js';
 
 import { forbidden, invalid, notFound } from '../core/errors.js';
 import { route } from '../core/operations.js';
 import { announceMember } from './announce.js';
 import { refuseIfArchived } from './courses.js';
+
+const byRoleAndName = (a, b) =>
+  ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
+  compareNames(a.displayName, b.displayName) ||
+  a.addedAt - b.addedAt;
 
 /** Turns the invitations to a verified user's address into memberships. */
 export async function acceptInvitations(tx, { user }, services) {
@@ -81,10 +87,10 @@ export const rosterRoutes = [
       const members = await db.rows(
         `select user_id, display_name, email, role, added_at, user_id = owner_id as owner
          from memberships join users on users.id = user_id join courses on courses.id = course_id
-         where course_id = $1 and removed_at is null
-         order by array_position('{instructor,ta,student}', role::text), lower(display_name)`,
+         where course_id = $1 and removed_at is null`,
         [actor.courseId],
       );
+      members.sort(byRoleAndName);
       if (!isStaff(actor.role)) {
         return { members: members.map(({ email, ...member }) => member), invitations: [] };
       }

@@ -14,17 +14,27 @@ import { refuseIfArchived } from './courses.js';
 const showSession = async ({ db, settings }, sessionId) =>
   sessionView(await db.row(`${SESSION_SQL} where sessions.id = $1`, [sessionId]), settings);
 
-async function insertSession(tx, services, { courseId, startsAt, durationMin, meetingLinks }) {
-  const { id } = await tx.row(
+async function insertSession(tx, services, details) {
+  const { courseId, clientId, startsAt, durationMin, meetingLinks } = details;
+  const stored = await tx.row(
     `with remembered as (
        update courses set meeting_links = $4 where id = $1 and $4::jsonb is not null)
-     insert into sessions (course_id, starts_at, duration_min, meeting_links)
-     values ($1, $2, $3, $4) returning id`,
-    [courseId, startsAt ?? services.clock.now(), durationMin, meetingLinks],
+     insert into sessions (course_id, starts_at, duration_min, meeting_links, client_id)
+     values ($1, $2, $3, $4, $5)
+     on conflict (course_id, client_id) do update
+       set starts_at = $2, duration_min = $3, meeting_links = $4 where sessions.state = 'scheduled'
+     returning id`,
+    [courseId, startsAt ?? services.clock.now(), durationMin, meetingLinks, clientId],
   );
+  if (!stored) {
+    return tx.row('select id from sessions where course_id = $1 and client_id = $2', [
+      courseId,
+      clientId,
+    ]);
+  }
   if (startsAt) announceCourse(tx, services, courseId);
-  else await goLive(tx, services, id);
-  return id;
+  else await goLive(tx, services, stored.id);
+  return stored;
 }
 
 export const sessionRoutes = [
@@ -48,8 +58,8 @@ export const sessionRoutes = [
       if (input.startsAt && addMinutes(input.startsAt, input.durationMin) < services.clock.now()) {
         throw invalid('That time has already passed.', 'startsAt');
       }
-      const sessionId = await services.db.transaction((tx) => insertSession(tx, services, input));
-      return showSession(services, sessionId);
+      const { id } = await services.db.transaction((tx) => insertSession(tx, services, input));
+      return showSession(services, id);
     },
   }),
 

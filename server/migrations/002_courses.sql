@@ -10,7 +10,9 @@ create table courses (
   ta_grading boolean not null default false,
   -- The links last used, offered again when scheduling.
   meeting_links jsonb,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  client_id uuid,
+  unique (owner_id, client_id)
 );
 
 create domain course_role as text check (value in ('instructor', 'ta', 'student'));
@@ -46,6 +48,8 @@ create table sessions (
   meeting_links jsonb,
   auto_admit boolean not null default false,
   mics_locked boolean not null default false,
-  podium_user_id uuid references users
+  podium_user_id uuid references users,
+  client_id uuid,
+  unique (course_id, client_id)
 );
 create index on sessions (course_id, starts_at);

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { CodeField, LinkField } from '@/components/Fields';
 import { FormSheet } from '@/components/FormSheet';
@@ -18,12 +20,13 @@ export function CourseFields({ autoFocus }) {
 }
 
 export function CreateCourseSheet({ onClose }) {
+  const [clientId] = useState(randomUUID);
   return (
     <FormSheet
       title="New course"
       submitLabel="Create"
       schema={courseSchema}
-      initialValues={{ title: '', term: '' }}
+      initialValues={{ clientId, title: '', term: '' }}
       onSubmit={createCourse}
       onClose={onClose}
     >

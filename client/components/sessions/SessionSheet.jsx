@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { DateTimeField } from '@/components/DateTimeField';
 import { FormSheet } from '@/components/FormSheet';
@@ -19,11 +21,17 @@ const USUAL_MINUTES = 60;
 /** A new class starts out with the length and the kind of meeting of the course's `latest` one. */
 export function SessionSheet({ course, latest, startsNow, onClose }) {
   const navigation = useNavigation();
+  const [clientId] = useState(randomUUID);
 
-  async function save(details) {
-    const session = await createSession(course, details);
-    if (startsNow) navigation.navigate('Classroom', { sessionId: session.id });
-    else showToast('Class scheduled', whenText(session.startsAt));
+  async function start(details) {
+    // A colleague may have started one meanwhile, and a second would split the students.
+    const sessionId = course.liveSessionId ?? (await createSession(course, details)).id;
+    navigation.navigate('Classroom', { sessionId });
+  }
+
+  async function schedule(details) {
+    const { startsAt } = await createSession(course, details);
+    showToast('Class scheduled', whenText(startsAt));
   }
 
   return (
@@ -32,12 +40,13 @@ export function SessionSheet({ course, latest, startsNow, onClose }) {
       submitLabel={startsNow ? 'Start class' : 'Schedule class'}
       schema={startsNow ? sessionSchema : scheduledSessionSchema}
       initialValues={{
+        clientId,
         startsAt: startsNow ? null : nextFullHour(),
         durationMin: latest?.durationMin ?? USUAL_MINUTES,
         meetingLinks: latest?.meetingKind === 'linked' ? typedLinks(course.meetingLinks) : null,
       }}
       footer={<MeetingLinkReminder />}
-      onSubmit={save}
+      onSubmit={startsNow ? start : schedule}
       onClose={onClose}
     >
       {!startsNow && <DateTimeField name="startsAt" label="Starts" />}
