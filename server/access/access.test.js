@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { launchQuiz } from '../../simulation/activities.js';
+import { openMeetingPage, ticketFor } from '../../simulation/meetingPage.js';
+import { eventually } from '../../testing/waiting.js';
 import { EXPECTATIONS, GRADERS, refusalFor, secretsOf, STAFF } from './expectations.js';
 import { OPERATIONS } from './operations.js';
 import { sampleOf } from './samples.js';
@@ -97,6 +99,26 @@ test("naming another room, a draft or a classmate's file gives nothing away", as
       assert.deepEqual(leaksTo(who, body), [], `${operation.name} as ${who}`);
     }
   }
+});
+
+test("a student's records hold their own row alone", async () => {
+  for (const path of [`/sessions/${session.id}/attendance`, `/courses/${course.id}/gradebook`]) {
+    const rowsFor = async (person) => (await person.get(path)).students.map((row) => row.userId);
+    assert.ok((await rowsFor(instructor)).includes(scene.classmate.id), path);
+    assert.deepEqual(await rowsFor(people.student), [people.student.id], path);
+  }
+});
+
+test('removal cuts media that was already open, and voids a ticket that was kept', async () => {
+  const [leaver] = await server.school.enrol(course, 1);
+  await server.school.letIn(scene, leaver);
+  const page = await openMeetingPage(leaver);
+  const ticket = await ticketFor(leaver, { takeOver: true });
+  assert.ok(page.socket.connected);
+
+  await instructor.request('DELETE', `/courses/${course.id}/members/${leaver.id}`);
+  await eventually(() => assert.ok(page.socket.disconnected));
+  await assert.rejects(openMeetingPage(leaver, ticket), ({ data }) => data.status < 500);
 });
 
 test('staff cannot reach into another course by naming its parts within their own', async () => {

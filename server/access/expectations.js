@@ -6,7 +6,7 @@ export const STAFF = ['ta', ...INSTRUCTOR];
 const MEMBERS = ['student', ...STAFF];
 const SPEAKERS = ['visitor', ...MEMBERS];
 const ADMITTED = ['guest', ...SPEAKERS];
-const LINK_HOLDERS = ['waiting', 'otherStaff', ...ADMITTED];
+const LINK_HOLDERS = ['waiting', 'putOut', 'otherStaff', ...ADMITTED];
 const SIGNED_IN = ['removed', ...LINK_HOLDERS];
 const VERIFIED = SIGNED_IN.filter((who) => who !== 'guest');
 const ANYONE = ['signedOut', ...SIGNED_IN];
@@ -174,6 +174,9 @@ export function refusalFor(who, operationName) {
 export const secretsOf = ({ course, classmate, people }, roomNameKey) => ({
   'the join code': [`"${course.joinCode}"`, STAFF],
   "a classmate's e-mail address": [classmate.user.email, STAFF],
+  "the instructor's e-mail address": [people.instructor.user.email, STAFF],
+  "a guest's e-mail address": [people.guest.user.email, ['guest']],
+  'a launched activity': [PLANTED.quizTitle, MEMBERS],
   "a classmate's answer": [PLANTED.classmateAnswer, STAFF],
   'who is in the lobby': [people.waiting.id, ['waiting', ...STAFF]],
   'who is in the class': [classmate.id, ADMITTED],

@@ -53,7 +53,7 @@ for (const operation of OPERATIONS) {
         faults.push(briefly(path.join('.'), value, answer.body.error?.message ?? answer.status));
       }
       // A success may have used up its subject.
-      if (accepted) {
+      if (accepted || sample.singleUse) {
         sample = await sampleOf(operation, scene, person);
         mutations = mutationsOf(operation.name, sample.input);
       }

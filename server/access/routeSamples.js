@@ -47,7 +47,7 @@ function accountSamples({ server, people, classmate }, person) {
       const options = await asker.post('/auth/passkey/options', { purpose: 'add' });
       const credential = createAuthenticator(services.settings.publicUrl).create(options);
       const undo = () => db.row('delete from passkeys');
-      return { challenge: options.challenge, credential, undo };
+      return { challenge: options.challenge, credential, undo, singleUse: true };
     },
     'DELETE /me/passkeys/:passkeyId': { passkeyId: randomUUID() },
   };

@@ -17,6 +17,7 @@ import { OPERATIONS } from './operations.js';
 
 /** Words that are put where only some people may read them. */
 export const PLANTED = {
+  quizTitle: 'The quiz on cells',
   draftTitle: 'The surprise test',
   classmateAnswer: 'To grow and to heal',
   earlyChat: 'Said before any visitor came',
@@ -35,16 +36,18 @@ async function gatherPeople({ school, stranger }, classroom) {
   const { session, instructor } = classroom;
   const [student, classmate, removed] = classroom.students;
   await classmate.say(PLANTED.earlyChat);
-  const [ta, guest, visitor, waiting, elsewhere] = await Promise.all([
+  const [ta, guest, visitor, waiting, putOut, elsewhere] = await Promise.all([
     school.appoint(classroom, 'Tariq', 'ta'),
     school.guest('Gail'),
     school.signUp('Vera'),
     school.signUp('Walt'),
+    school.signUp('Pete'),
     school.openClass({ title: 'History', teacher: 'Otto' }),
   ]);
-  for (const person of [ta, guest, visitor]) await school.letIn(classroom, person);
+  for (const person of [ta, guest, visitor, putOut]) await school.letIn(classroom, person);
+  await instructor.send('lobby:deny', { userIds: [putOut.id] });
   await waiting.enter(session.id);
-  const outsiders = { signedOut: stranger, guest, visitor, waiting, removed };
+  const outsiders = { signedOut: stranger, guest, visitor, waiting, putOut, removed };
   const people = { ...outsiders, otherStaff: elsewhere.instructor, student, ta, instructor };
   return { people, classmate, elsewhere };
 }
@@ -52,7 +55,10 @@ async function gatherPeople({ school, stranger }, classroom) {
 /** A quiz that both students have submitted, graded but not released. */
 async function gradeQuiz(classroom, student, classmate) {
   const { instructor } = classroom;
-  const quiz = await launchQuiz(classroom, { questions: MIXED_QUESTIONS });
+  const quiz = await launchQuiz(classroom, {
+    title: PLANTED.quizTitle,
+    questions: MIXED_QUESTIONS,
+  });
   const answerFile = await upload(classmate, 'cell.txt', PLANTED.classmateAnswer);
   const answers = [0, [0], PLANTED.classmateAnswer, { fileUrl: answerFile.fileUrl }];
   await submitAnswers(classmate, quiz, inOrder(quiz, answers));
@@ -68,7 +74,8 @@ async function gradeQuiz(classroom, student, classmate) {
 
 /**
  * A live class in breakout rooms, with one of every kind of person. `guest` and `visitor` were
- * admitted without being members; `waiting` is in the lobby; `otherStaff` teaches `elsewhere`.
+ * admitted without being members; `waiting` is in the lobby; `putOut` was admitted and then denied;
+ * `otherStaff` teaches `elsewhere`. None of them belongs to `club`.
  */
 export async function setScene() {
   // A refusal for speed would hide the answer that is being tested.
@@ -104,7 +111,7 @@ export async function setScene() {
     people,
     classmate,
     elsewhere,
-    club: await elsewhere.instructor.post('/courses', { title: 'Chess club' }),
+    club: await (await server.school.signUp('Cass')).post('/courses', { title: 'Chess club' }),
     rooms,
     handout,
     push,
