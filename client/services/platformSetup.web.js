@@ -48,3 +48,9 @@ document.addEventListener('keydown', (event) => {
 window.addEventListener('storage', ({ key }) => {
   if (key === useAccount.persist.getOptions().name) useAccount.persist.rehydrate();
 });
+
+// Browsers hold this back from a server on plain http, where all but capture should still work.
+crypto.randomUUID ??= () =>
+  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    (crypto.getRandomValues(new Uint8Array(1))[0] % 16).toString(16),
+  );
