@@ -36,6 +36,8 @@ export default {
     // A backup would carry the sign-in token and cached answers off the device.
     allowBackup: false,
     permissions: ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS'],
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: sites.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
