@@ -56,6 +56,8 @@ export class SimulatedPerson {
     return fetch(this.origin + path, {
       method,
       headers: {
+        // As browsers ask.
+        'accept-encoding': 'gzip, deflate, br',
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...(json && { 'content-type': 'application/json' }),
       },

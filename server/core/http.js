@@ -1,3 +1,5 @@
+import { constants as zlib } from 'node:zlib';
+
 import compression from 'compression';
 import express from 'express';
 
@@ -6,6 +8,16 @@ import { LIMITS } from '#rules/limits.js';
 import { explain, invalid, notFound, Refusal, tooLarge } from './errors.js';
 import { hashSecret } from './secrets.js';
 import { pages, securityHeaders } from './web.js';
+
+// A whole class asks at once, and each reply holds a compressor. The default ones take eight times
+// the memory and twice the time, and make lists of people no smaller.
+const LIGHT_COMPRESSION = {
+  level: 1,
+  windowBits: 12,
+  memLevel: 5,
+  brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1, [zlib.BROTLI_PARAM_LGWIN]: 16 } },
+  threshold: '4kb',
+};
 
 function bearerHash(req) {
   const token = req.get('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -23,7 +35,7 @@ function asRefusal(error) {
 export function mountRoutes(app, routes, perform, { settings, clock, db, log }) {
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
-  app.use(securityHeaders(settings), compression(), pages(settings));
+  app.use(securityHeaders(settings), compression(LIGHT_COMPRESSION), pages(settings));
   app.use(express.json({ limit: LIMITS.jsonBytes }));
 
   app.get('/health', async (req, res) => {
