@@ -1,5 +1,5 @@
 import { CAN_SHARE_SCREEN } from '@/services/mediaPlatform';
-import { switchSource } from '@/services/ownMedia';
+import { toggleSource } from '@/services/ownMedia';
 import { useAccount } from '@/stores/account';
 import { useClassroom } from '@/stores/classroom';
 import { useConference } from '@/stores/conference';
@@ -19,7 +19,7 @@ export function useMediaControls() {
     on: Boolean(wanted[source]),
     disabled: !wanted[source] && (!verified || elsewhere || locked),
     locked,
-    toggle: () => switchSource(source, !wanted[source]),
+    toggle: () => toggleSource(source),
   });
   const mayShare = CAN_SHARE_SCREEN && verified && inClass && mayShareScreen(session, me);
   return {

@@ -6,6 +6,7 @@ import { noteFailure, notePageLost, noteStatus } from '@/services/videoRecovery'
 import { useAccount } from '@/stores/account';
 import { sendToClass, useClassroom } from '@/stores/classroom';
 import { FROM_PAGE, useConference } from '@/stores/conference';
+import { pluggedIn, useDeviceChoice } from '@/stores/deviceChoice';
 import { toApp, toPage } from '#rules/bridge.js';
 import { isInClass } from '#rules/classroom.js';
 import { SECOND } from '#rules/limits.js';
@@ -80,7 +81,7 @@ export function openBridge(post) {
     if (stopped) return;
     syncSeat();
     const { session, me, inSync } = useClassroom.getState();
-    const { pageReady, loads, status, elsewhere, wanted, chosen, metering, resumes } = getState();
+    const { pageReady, loads, status, elsewhere, wanted, devices, metering, resumes } = getState();
     const selfId = useAccount.getState().user?.id;
     if (!pageReady) {
       call = null;
@@ -90,6 +91,7 @@ export function openBridge(post) {
     }
 
     const sources = Object.keys(wanted).filter((source) => wanted[source]);
+    const chosen = pluggedIn(useDeviceChoice.getState(), devices);
     tellIfChanged('capture', { sources, chosen, metering });
     tellIfChanged('layout', { selfId, tiles, radius: RADIUS.card });
     tellIfChanged('resume', { count: resumes });
@@ -135,7 +137,7 @@ export function openBridge(post) {
     sound: ({ blocked }) => setState({ soundBlocked: blocked }),
   };
 
-  const stops = [useConference, useClassroom, useAccount].map((store) =>
+  const stops = [useConference, useClassroom, useAccount, useDeviceChoice].map((store) =>
     store.subscribe(reconcileSoon),
   );
   reconcileSoon();

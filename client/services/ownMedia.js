@@ -1,19 +1,26 @@
 import { showFailure, showToast } from '@/services/feedback';
-import { sendToClass, useClassroom } from '@/stores/classroom';
+import { phaseOf, sendToClass, useClassroom } from '@/stores/classroom';
 import { setEntry, useConference } from '@/stores/conference';
 import { CLASS_EVENTS, isInClass } from '#rules/classroom.js';
 import { DEVICE_SOURCES, SOURCE_FLAGS, SOURCES } from '#rules/media.js';
 import { isStaff } from '#rules/permissions.js';
 
-const SWITCHED_OFF = {
-  mic: 'Staff muted your microphone',
-  camera: 'Staff stopped your camera',
-  screen: 'Your screen is no longer shared',
-};
+const PHASES_WITH_DEVICES = ['door', 'early', 'waiting', 'inside'];
 
-export function switchSource(source, on) {
+function switchSource(source, on) {
   if (on) setEntry('problems', source, undefined);
   setEntry('wanted', source, on);
+}
+
+/** The server would refuse a room's second screen too, but only once a window had been picked. */
+export function toggleSource(source) {
+  const { me, people } = useClassroom.getState();
+  const on = !useConference.getState().wanted[source];
+  const sharesHere = ({ userId, roomId, screenOn }) =>
+    screenOn && roomId === me.roomId && userId !== me.userId;
+  const sharer = on && source === 'screen' && Object.values(people).find(sharesHere);
+  if (sharer) showToast(`${sharer.name} is sharing a screen`);
+  else switchSource(source, on);
 }
 
 /** Forgets these devices' problems, and switches on those that the person had asked for. */
@@ -37,7 +44,6 @@ export function noteCapture({ source, state }) {
   // Closing the picker, or the browser's own "Stop sharing", is no problem.
   if (source === 'screen') return;
   setEntry('problems', source, { reason: state, asked: wanted[source] || problems[source]?.asked });
-  if (state === 'absent') setEntry('chosen', source, undefined);
 }
 
 /**
@@ -62,22 +68,26 @@ export function createSeatSync() {
     sync();
   }
 
-  function followSeat(me, inClass) {
+  function followSeat({ me, inSync }, inClass, phase) {
+    const isOver = (last.inClass && !inClass) || !PHASES_WITH_DEVICES.includes(phase);
     for (const source of SOURCES.filter((each) => useConference.getState().wanted[each])) {
       const flag = SOURCE_FLAGS[source];
       const ownDoing = requests[source]?.on === false;
-      const takenAway = inClass && last.seat?.[flag] && !me[flag] && !ownDoing;
+      // A drop frees the room's one screen. Back in the same room, it is asked for again.
+      const lapsed = source === 'screen' && !last.inSync && last.seat?.roomId === me?.roomId;
+      const takenAway = inClass && last.seat?.[flag] && !me[flag] && !ownDoing && !lapsed;
       const entersMuted = source === 'mic' && inClass && !last.inClass && !isStaff(me.role);
-      if (takenAway || entersMuted || (last.inClass && !inClass)) switchSource(source, false);
-      if (takenAway) showToast(SWITCHED_OFF[source]);
+      if (takenAway || entersMuted || isOver) switchSource(source, false);
+      if (takenAway && source === 'screen') showToast('Your screen is no longer shared');
     }
-    last = { seat: me, inClass };
+    last = { seat: me, inClass, inSync };
   }
 
   function sync() {
-    const { session, me, inSync } = useClassroom.getState();
+    const classroom = useClassroom.getState();
+    const { session, me, inSync } = classroom;
     const inClass = isInClass(session, me);
-    followSeat(me, inClass);
+    followSeat(classroom, inClass, phaseOf(classroom));
 
     const { wanted, captured, carrierFor, elsewhere } = useConference.getState();
     const carrying = inClass && inSync && !me.guest && carrierFor === me.userId && !elsewhere;

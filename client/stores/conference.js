@@ -31,8 +31,6 @@ export const ON_DEVICE = {
   /** By source: `{ reason, asked }`, where the reason is denied, absent or busy. */
   problems: {},
   devices: [],
-  /** By kind of device: the id of the one picked. */
-  chosen: {},
   /** Whether a device check is showing the microphone's level. */
   metering: false,
   /** Failed attempts to reach the video since it last worked. */
@@ -46,7 +44,7 @@ export const useConference = create(() => ({ ...FROM_SERVER, ...ON_DEVICE }));
 
 const set = useConference.setState;
 
-/** Sets one entry of `wanted`, `captured`, `problems` or `chosen`. */
+/** Sets one entry of `wanted`, `captured` or `problems`. */
 export const setEntry = (field, key, value) =>
   set((state) => ({ [field]: { ...state[field], [key]: value } }));
 

@@ -11,7 +11,8 @@ import { SPACE } from '@/constants/theme';
 import { useMediaControls } from '@/hooks/useMediaControls';
 import { CHOOSABLE_DEVICES } from '@/services/mediaPlatform';
 import { useClassroom } from '@/stores/classroom';
-import { setEntry, useConference } from '@/stores/conference';
+import { useConference } from '@/stores/conference';
+import { chooseDevice, pluggedIn, useDeviceChoice } from '@/stores/deviceChoice';
 import { isStaff } from '#rules/permissions.js';
 
 function MicLevel() {
@@ -26,7 +27,7 @@ function MicLevel() {
 /** Shown only when there is a choice. Browsers name devices once one has been switched on. */
 function DeviceChoice({ kind, label, heading }) {
   const devices = useConference((state) => state.devices);
-  const chosen = useConference((state) => state.chosen[kind]);
+  const chosen = useDeviceChoice((picks) => pluggedIn(picks, devices)[kind]);
   const options = devices
     .filter((device) => device.kind === kind)
     .map((device) => ({ value: device.id, label: device.label }));
@@ -38,7 +39,7 @@ function DeviceChoice({ kind, label, heading }) {
         label={label}
         options={options}
         value={chosen ?? options[0].value}
-        onChange={(deviceId) => setEntry('chosen', kind, deviceId)}
+        onChange={(deviceId) => chooseDevice(kind, deviceId)}
       />
     </>
   );
@@ -56,14 +57,15 @@ function SourceToggle({ label, control: { on, disabled, locked, toggle }, hint }
   );
 }
 
-function DeviceControls({ mic, camera, micHint }) {
+/** In class, a device can be picked before anyone sees or hears it. */
+function DeviceControls({ mic, camera, micHint, inClass }) {
   return (
     <>
       <SourceToggle label="Camera" control={camera} />
-      {camera.on && <DeviceChoice kind="camera" label="Camera to use" />}
+      {(camera.on || inClass) && <DeviceChoice kind="camera" label="Camera to use" />}
       <SourceToggle label="Microphone" control={mic} hint={micHint} />
       {mic.on && <MicLevel />}
-      {mic.on && <DeviceChoice kind="mic" label="Microphone to use" />}
+      {(mic.on || inClass) && <DeviceChoice kind="mic" label="Microphone to use" />}
     </>
   );
 }
@@ -71,7 +73,7 @@ function DeviceControls({ mic, camera, micHint }) {
 /** Before admission, beside one's own preview. */
 export function DeviceCheck() {
   const { mic, camera } = useMediaControls();
-  const staff = useClassroom((state) => isStaff(state.me?.role));
+  const staff = useClassroom((state) => isStaff(state.role));
   if (!mic) return null;
   return (
     <Stack gap="small">
@@ -86,7 +88,7 @@ export function DevicesPanel() {
   const { mic, camera } = useMediaControls();
   return (
     <ScrollView contentContainerStyle={styles.panel}>
-      <DeviceControls mic={mic} camera={camera} />
+      <DeviceControls mic={mic} camera={camera} inClass />
       <DeviceChoice kind="speaker" label="Speaker to use" heading="Speaker" />
     </ScrollView>
   );

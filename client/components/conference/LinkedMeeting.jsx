@@ -21,6 +21,8 @@ const FIRST_LOAD_MS = 30 * SECOND;
 // Android reports a load just before it reports that load's failure.
 const SETTLE_MS = SECOND;
 const WIDTH_FOR_LABELS = 440;
+const NOWHERE = { x: 0, y: 0, width: 0, height: 0 };
+const MOVED = 'Your room has changed. Close the other window, and open this room’s meeting.';
 
 function Platform({ url, mayCapture }) {
   const [loaded, setLoaded] = useState(false);
@@ -47,10 +49,10 @@ function Platform({ url, mayCapture }) {
 function InsteadOfPlatform({ message, action }) {
   return (
     <Stack grow gap="small" style={useStyles().instead}>
-      <Text centered color="onFill">
+      <Text role="status" centered color="onFill">
         {message}
       </Text>
-      <Button compact {...action} />
+      {action && <Button compact {...action} />}
     </Stack>
   );
 }
@@ -70,48 +72,62 @@ function WaysOut({ actions, labelled }) {
   );
 }
 
-function Room({ meeting: { meetingRef, hasBackup, apart }, labelled }) {
+function Room({ meeting: { meetingRef, hasBackup, apart }, width }) {
   const verified = useCanInClass('participate');
   const loads = useConference((state) => state.loads);
-  const [inOwnWindow, setInOwnWindow] = useState(false);
+  // The link opened in a window of its own. The framed copy closes, or the two would echo.
+  const [inWindow, setInWindow] = useState(null);
 
-  // The framed copy closes, or the two would echo each other.
-  function openInOwnWindow() {
-    setInOwnWindow(true);
-    noteStatus('live');
-    Linking.openURL(meetingRef).catch(showFailure);
-  }
-
-  if (inOwnWindow) {
-    const action = { label: 'Show it here', onPress: () => setInOwnWindow(false) };
-    return <InsteadOfPlatform message="The meeting is open in its own window." action={action} />;
-  }
+  const openWindow = {
+    label: 'Open in window',
+    icon: 'open-outline',
+    onPress() {
+      setInWindow(meetingRef);
+      noteStatus('live');
+      Linking.openURL(meetingRef).catch(showFailure);
+    },
+  };
+  const hasMoved = Boolean(inWindow) && inWindow !== meetingRef;
   const actions = [
-    { label: 'Retry meeting', icon: 'refresh', onPress: retryVideo },
+    inWindow
+      ? { label: 'Show it here', icon: 'contract', onPress: () => setInWindow(null) }
+      : { label: 'Retry meeting', icon: 'refresh', onPress: retryVideo },
     hasBackup &&
       !apart && { label: 'Backup room', icon: 'swap-horizontal', onPress: openBackupRoom },
-    verified && { label: 'Open in window', icon: 'open-outline', onPress: openInOwnWindow },
+    verified && !hasMoved && openWindow,
   ];
   return (
     <>
-      <Platform key={loads} url={meetingRef} mayCapture={verified} />
-      <WaysOut actions={actions.filter(Boolean)} labelled={labelled} />
+      {inWindow ? (
+        <InsteadOfPlatform
+          message={hasMoved ? MOVED : 'The meeting is open in its own window.'}
+          action={hasMoved && openWindow}
+        />
+      ) : (
+        <Platform key={`${loads} ${meetingRef}`} url={meetingRef} mayCapture={verified} />
+      )}
+      {width > 0 && (
+        <WaysOut actions={actions.filter(Boolean)} labelled={width >= WIDTH_FOR_LABELS} />
+      )}
     </>
   );
 }
 
-/** The school's own platform, in `area`. It gets its link and nothing else: no token, no bridge. */
+/**
+ * The school's own platform, in `area`. It gets its link and nothing else: no token, no bridge.
+ * With no area, as when the keyboard takes the stage's room, the call goes on unseen.
+ */
 export function LinkedMeeting({ area }) {
   const styles = useStyles();
   const meeting = useConference((state) => state.meeting);
   const inClass = useCanInClass('watch');
-  if (!inClass || !meeting || !area) return null;
+  if (!inClass || !meeting) return null;
 
-  const { x: left, y: top, width, height } = area;
+  const { x: left, y: top, width, height } = area ?? NOWHERE;
   return (
     <View style={[styles.area, { left, top, width, height }]}>
       {meeting.meetingRef ? (
-        <Room key={meeting.meetingRef} meeting={meeting} labelled={width >= WIDTH_FOR_LABELS} />
+        <Room meeting={meeting} width={width} />
       ) : (
         <InsteadOfPlatform
           message="This meeting is only for verified people."
