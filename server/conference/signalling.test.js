@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHmac, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { HOUR, MINUTE } from '#rules/limits.js';
 import { MEDIA_EVENTS, MEDIA_LIMITS, MEDIA_RATES, VIDEO_EVENTS } from '#rules/media.js';
@@ -125,6 +126,30 @@ test("an ended class's rooms are freed", async () => {
   await instructor.post(`/sessions/${session.id}/end`);
   await advance(MINUTE);
   await eventually(() => assert.rejects(sendersIn(services, session), /No such room/));
+});
+
+test('moving, looking in and leaving let go of every Janus handle', async (t) => {
+  const { line } = services.media.janusFor(false);
+  const { attach } = line;
+  const held = new Set();
+  t.mock.method(line, 'attach', async (listeners) => {
+    const handle = await attach(listeners);
+    held.add(handle);
+    return { ...handle, detach: () => handle.detach().then(() => held.delete(handle)) };
+  });
+  const handlesAre = (count) => eventually(() => assert.equal(held.size, count));
+
+  // One for each occupied room, and one for each source.
+  const { instructor, ada, page } = await classWithSpeaker();
+  const teacherPage = await openMeetingPage(instructor);
+  await handlesAre(2);
+  const [, empty] = await openRooms(instructor, [[ada], []]);
+  await page.publish('mic');
+  await instructor.send(BREAKOUT_EVENTS.lookIn, { roomId: empty.id });
+  await handlesAre(4);
+
+  for (const each of [page, teacherPage]) each.drop();
+  await handlesAre(0);
 });
 
 test('media pauses while its owner is not shown as present, and keeps its state', async () => {
