@@ -29,8 +29,9 @@ test('media: a linked meeting gets devices but no token or bridge, and a guest o
   });
   const [ada] = opened.students;
   const gil = await product.school.letIn(opened, await product.school.guest('Gil'));
-  const path = classPath(opened.session);
-  const [student, guest] = [await openAs(ada, { path }), await openAs(gil, { path })];
+  // The platform signs its own certificate.
+  const options = { path: classPath(opened.session), ignoreHTTPSErrors: true };
+  const [student, guest] = [await openAs(ada, options), await openAs(gil, options)];
 
   const sealedOff = { readsApp: false, messages: 0, autoplay: true };
   const devices = (given) => ({ camera: given, microphone: given, screen: given });

@@ -17,10 +17,12 @@ async function reportPowers() {
         () => true,
         () => false,
       );
+  const captures = (wanted) =>
+    works(async () => (await navigator.mediaDevices.getUserMedia(wanted)).getTracks()[0].stop());
   addEventListener('message', () => show({ messages: report.messages + 1 }));
   show({
-    camera: await works(() => navigator.mediaDevices.getUserMedia({ video: true })),
-    microphone: await works(() => navigator.mediaDevices.getUserMedia({ audio: true })),
+    camera: await captures({ video: true }),
+    microphone: await captures({ audio: true }),
     screen: document.featurePolicy.allowsFeature('display-capture'),
     autoplay: document.featurePolicy.allowsFeature('autoplay'),
     readsApp: await works(() => parent.localStorage.length),
