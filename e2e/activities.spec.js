@@ -25,7 +25,7 @@ import {
 } from './support/activities.js';
 import { classPath, enterClass, openClassPanel, pressControl } from './support/classroom.js';
 import { expect, expectAccessible, test, VIEWPORTS } from './support/index.js';
-import { expectToSee } from './support/media.js';
+import { expectToSee, joinWithMedia } from './support/media.js';
 
 const phone = { viewport: VIEWPORTS.phone };
 
@@ -37,8 +37,8 @@ test('acceptance 08: seven right answers score 7, which the student sees only af
   const { course, session, instructor, students } = lesson;
   const quiz = await createQuiz(lesson, { questions: sumQuestions(9) });
   const [teacher, ada] = await Promise.all([
-    openAs(instructor, { path: activitiesPath(course) }),
-    openAs(students[0], { path: classPath(session), ...phone }).then(enterClass),
+    joinWithMedia(openAs, instructor, session, { path: activitiesPath(course), enter: false }),
+    joinWithMedia(openAs, students[0], session, phone),
   ]);
 
   await buttonIn(teacher, 'Edit').click();

@@ -5,7 +5,7 @@ import { useChange, useResource } from '@/hooks/useResource';
 import { useServerNow } from '@/hooks/useServerNow';
 import { fetchWork, queueSubmit, sendAgain, setAnswer, startWork } from '@/services/answering';
 import { askToConfirm } from '@/services/feedback';
-import { isOwnKey, sheetKey, useAnswerSheets } from '@/stores/answerSheets';
+import { ownSheets, sheetKey, useAnswerSheets } from '@/stores/answerSheets';
 import { isWorthKeeping, phaseOf } from '@/utils/answerSheet';
 import { countOf } from '@/utils/wording';
 import { answeredCount } from '#rules/answers.js';
@@ -54,8 +54,7 @@ export function useRunner(sheet) {
 export function useUnfinishedSheets() {
   const sheets = useAnswerSheets((state) => state.sheets);
   const now = useServerNow(5 * SECOND);
-  return Object.entries(sheets)
-    .filter(([key, sheet]) => isOwnKey(key) && isWorthKeeping(sheet, now))
-    .map(([, sheet]) => sheet)
+  return ownSheets(sheets)
+    .filter((sheet) => isWorthKeeping(sheet, now))
     .filter((sheet) => sheet.activity.submission || sheet.changedAt);
 }

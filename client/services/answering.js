@@ -30,6 +30,7 @@ export async function setAnswer(key, questionId, answer) {
     answers: { ...sheet.answers, [questionId]: answer },
     unsaved: [...new Set([...sheet.unsaved, questionId])],
     changedAt: stampFor(sheet, serverNow()),
+    refusal: null,
   }));
   if (replaced?.keptAs) await discardKeptFile(replaced.keptAs);
 }

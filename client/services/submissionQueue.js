@@ -26,8 +26,11 @@ const sending = new Set();
 /** An expired sign-in passes too: the answers go once the student has signed in again. */
 const mayPass = (failure) => failure.transient || failure.status === 401;
 
+const answersTo = (questionIds, answers) =>
+  Object.fromEntries(questionIds.map((id) => [id, answers[id]]));
+
 async function saveChanges(key, { activity, answers, changedAt }, questionIds) {
-  const changes = Object.fromEntries(questionIds.map((id) => [id, answers[id]]));
+  const changes = answersTo(questionIds, answers);
   try {
     const submission = await api.patch(ACTIVITIES.attempt(activity.id), {
       answers: changes,
@@ -72,9 +75,10 @@ async function uploadAnswer(key, { activity, answers }, questionId) {
   await discardKeptFile(waiting.keptAs);
 }
 
-async function sendSubmit(key, { activity, answers, tappedAt }) {
+/** The server has the other answers, perhaps newer ones from a second device. */
+async function sendSubmit(key, { activity, answers, unsaved, tappedAt }) {
   const submission = await api.post(ACTIVITIES.submissions(activity.id), {
-    answers,
+    answers: answersTo(unsaved, answers),
     submittedAt: new Date(tappedAt),
   });
   await changeSheet(key, (sheet) =>
@@ -102,7 +106,9 @@ function noteFailure(key, failure) {
     const waitMs = Math.min(SECOND * 2 ** failures, LONGEST_WAIT_MS) * Math.random();
     noteForSheet('stalled', key, { failures, retryAt: Date.now() + waitMs });
   } else {
-    changeSheet(key, () => ({ refusal: failure.message }));
+    // Answers that the server finds fault with must open again, to be put right.
+    const reopened = failure.code === 'invalid' && { tappedAt: null };
+    changeSheet(key, () => ({ refusal: failure.message, ...reopened }));
     showFailure(new Error(`${sheetAt(key).activity.title} was not sent. ${failure.message}`));
   }
 }

@@ -108,7 +108,8 @@ test('an offline submit with a file survives a restart, and goes once with no ru
   server.online = true;
   await pass(5 * MINUTE);
   await restart({ withRunner: false });
-  expect(server.requests.slice(2)).toMatchObject([
+  expect(server.requests.filter(({ route }) => route !== 'get quiz')).toMatchObject([
+    { route: 'post attempt' },
     { route: 'post uploads' },
     {
       route: 'post submissions',
@@ -188,6 +189,28 @@ test('a refused submit says why, is kept, and waits for the student to retry', a
   server.faults = {};
   await press('button', 'Retry');
   expect(sent('post submissions')[1].body).toEqual({ submittedAt, answers: { pick: 1 } });
+});
+
+test('a submit that the server finds fault with opens again, to be put right', async () => {
+  const faults = { 'post submissions': { status: 400, code: 'invalid', message: 'Not that.' } };
+  Object.assign(server, { online: true, faults });
+  await submit();
+  expect(screen.getByText('Not that.')).toBeOnTheScreen();
+
+  server.faults = {};
+  await press('radio', 'Nucleus');
+  await submit();
+  expect(sent('post submissions').at(-1).body.answers).toEqual({ pick: 0 });
+  expect(screen.getByText('Your answers are in')).toBeOnTheScreen();
+});
+
+test('a submit leaves out saved answers, which a second device may have changed', async () => {
+  server.online = true;
+  await pass(25 * SECOND);
+  fireEvent.changeText(screen.getByLabelText('Answer to question 2'), 'To grow');
+  await submit();
+  expect(sent('post submissions')[0].body.answers).toEqual({ text: 'To grow' });
+  expect(screen.getByRole('radio', { name: 'Membrane' })).toBeChecked();
 });
 
 test('a device with no room says that the submit is not kept', async () => {

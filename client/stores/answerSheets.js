@@ -21,6 +21,11 @@ export const sheetKey = (activityId) => ownPrefix() + activityId;
 export const isOwnKey = (key) => key.startsWith(ownPrefix());
 export const sheetAt = (key) => useAnswerSheets.getState().sheets[key];
 
+export const ownSheets = (sheets) =>
+  Object.keys(sheets)
+    .filter(isOwnKey)
+    .map((key) => sheets[key]);
+
 export const noteForSheet = (part, key, value) =>
   useAnswerSheets.setState((state) =>
     state[part][key] === value ? state : { [part]: { ...state[part], [key]: value } },

@@ -32,14 +32,15 @@ export function standInForQuiz() {
     const before = submissions[token];
     return (submissions[token] = { ...before, ...changes, revision: (before?.revision ?? -1) + 1 });
   }
+  const merged = (token, changes) => tidyAnswers({ ...submissions[token].answers, ...changes });
   const view = (submission = null) => ({ ...quiz, submission, questions: submission && QUESTIONS });
   const routes = {
     'get quiz': (token) => view(submissions[token]),
     'post attempt': (token) =>
       view(store(token, { state: 'in_progress', answers: {}, startedAt: new Date(now()) })),
-    'patch attempt': (token, { answers }) =>
-      store(token, { answers: tidyAnswers({ ...submissions[token].answers, ...answers }) }),
-    'post submissions': (token, body) => store(token, { ...body, state: 'submitted' }),
+    'patch attempt': (token, { answers }) => store(token, { answers: merged(token, answers) }),
+    'post submissions': (token, { answers, submittedAt }) =>
+      store(token, { answers: merged(token, answers), submittedAt, state: 'submitted' }),
     'post uploads': () => ({ fileUrl: '/uploads/1', name: 'cell.png', size: 7 }),
   };
 

@@ -46,7 +46,8 @@ function savingOf(sheet, { offline, unstored }) {
   if (sheet.unsaved.length === 0) {
     return answeredCount(sheet.answers) > 0 && { icon: 'cloud-done-outline', words: 'Saved' };
   }
-  if (!offline && !isLateDraft(sheet)) return { icon: 'cloud-upload-outline', words: 'Saving…' };
+  const heldUp = offline || sheet.refusal || isLateDraft(sheet);
+  if (!heldUp) return { icon: 'cloud-upload-outline', words: 'Saving…' };
   return unstored
     ? { icon: 'alert-circle', words: 'Not saved', color: 'danger' }
     : { icon: 'cloud-offline-outline', words: 'Saved on this device' };

@@ -16,7 +16,11 @@ export function UnfinishedWork() {
       key={activity.id}
       icon={tappedAt ? 'cloud-offline' : 'pencil'}
       message={activity.title}
-      detail={tappedAt ? 'Your submit has not been sent yet.' : 'You have not submitted this yet.'}
+      detail={
+        tappedAt
+          ? 'Your submit has not been sent yet. Stay signed in until it has.'
+          : 'You have not submitted this yet.'
+      }
       style={styles.notice}
       action={{
         label: 'Open',
