@@ -7,8 +7,10 @@ import { channels } from '../core/channels.js';
 import { forbidden } from '../core/errors.js';
 import { event, route } from '../core/operations.js';
 
+const THE_END = Number.MAX_SAFE_INTEGER;
+
 /** A room's latest page of messages, or the page before message `before`, oldest first. */
-export async function readChat(db, sessionId, roomId, before = Number.MAX_SAFE_INTEGER) {
+export async function readChat(db, sessionId, roomId, before = THE_END) {
   const newest = await db.rows(
     `select chat_messages.id, room_id, chat_messages.user_id, display_name as name, role,
        client_id, body, sent_at
@@ -71,22 +73,27 @@ export const relayChat = ({ bus, io }) =>
     io.local.to(channels.room(sessionId, message.roomId)).emit(CLASS_EVENTS.chat, message),
   );
 
+/** The first message of a room that is not for this reader, who may have been moved out of it. */
+async function readableBefore(db, { userId, role }, roomId) {
+  if (!roomId || isStaff(role)) return THE_END;
+  const visit = await db.row(
+    'select chat_before from room_visits where room_id = $1 and user_id = $2',
+    [roomId, userId],
+  );
+  if (!visit) throw forbidden("Only a room's members and staff can read its chat.");
+  return visit.chatBefore ?? THE_END;
+}
+
 export const chatRoutes = [
   route('GET /sessions/:sessionId/chat', {
     capability: 'reviewClass',
     schema: aboutSession({
       roomId: roomId(),
-      before: wholeNumber('before', 1, Number.MAX_SAFE_INTEGER),
+      before: wholeNumber('before', 1, THE_END).default(THE_END),
     }),
     async handler({ input, actor }, { db }) {
-      if (input.roomId && !isStaff(actor.role)) {
-        const visit = await db.row(
-          'select user_id from room_visits where room_id = $1 and user_id = $2',
-          [input.roomId, actor.userId],
-        );
-        if (!visit) throw forbidden("Only a room's members and staff can read its chat.");
-      }
-      return chatFor(actor, await readChat(db, input.sessionId, input.roomId, input.before));
+      const before = Math.min(input.before, await readableBefore(db, actor, input.roomId));
+      return chatFor(actor, await readChat(db, input.sessionId, input.roomId, before));
     },
   }),
 ];
