@@ -7,7 +7,7 @@ import zlib from 'node:zlib';
 
 import { prepareFolder } from './folders.js';
 import { SetupProblem } from './problem.js';
-import { inPackage, packageProgram, PROGRESS, runVisibly } from './programs.js';
+import { inPackage, packageProgram, runVisibly } from './programs.js';
 
 const STAMP = '.sources';
 const ONLY_FOR_TESTS = /\.test\.jsx?$|^client\/testing\//;
@@ -15,21 +15,21 @@ const WORTH_COMPRESSING = /\.(js|css|ttf)$/;
 // The highest quality takes ten times as long, to save under a tenth more.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
-/** Runs `expo export`, and gives its exit code. */
-export async function exportApp(args) {
+/** Runs `expo export` with `run`, by default showing only its complaints. Gives its exit code. */
+export async function exportApp(args, run = runVisibly) {
   // Metro caches in the temporary folder, where a second user of the machine could not write.
   const cacheHome = process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache');
   const cache = path.join(cacheHome, 'virtual-classroom');
   await prepareFolder('XDG_CACHE_HOME', cache);
-  return runVisibly([packageProgram('expo'), 'export', ...args], {
-    stdio: PROGRESS,
+  return run([packageProgram('expo'), 'export', ...args], {
+    stdio: ['ignore', 'ignore', 'inherit'],
     env: { EXPO_OFFLINE: 1, EXPO_NO_TELEMETRY: 1, CI: 1, NODE_ENV: 'production', TMPDIR: cache },
   });
 }
 
 const PARTS = {
   app: {
-    title: 'the browser app',
+    title: 'the browser app, which takes about a minute the first time',
     sources: ['client', 'rules', 'app.config.js', 'babel.config.cjs', 'jsconfig.json'],
     async build(outdir) {
       const code = await exportApp(['--platform', 'web', '--output-dir', outdir]);

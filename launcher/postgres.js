@@ -116,7 +116,7 @@ async function createCluster(programs, cluster) {
 
 /** Only this user can enter the socket's folder, which is what keeps others out of the database. */
 async function createSocketDir(dataDir) {
-  const folder = path.join(dataDir, 'socket');
+  const folder = `${clusterIn(dataDir)}.socket`;
   const fits = Buffer.byteLength(path.join(folder, SOCKET_NAME)) <= LONGEST_SOCKET_PATH;
   // PostgreSQL reads the folder's name as a list.
   if (!fits || /[,"]/.test(folder)) return mkdtemp('/tmp/classroom-');

@@ -10,6 +10,8 @@ import { SetupProblem } from './problem.js';
 /** The `stdio` of set-up steps. They keep off stdout, where `npm pack` prints the tarball's name. */
 export const PROGRESS = ['ignore', process.stderr, process.stderr];
 
+export const ADMIN_FOLDERS = ['/usr/sbin', '/sbin'];
+
 export const inPackage = (...parts) => path.join(fileURLToPath(import.meta.url), '../..', ...parts);
 
 export const isRoot = () => process.getuid() === 0;

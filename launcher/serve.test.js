@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { lstatSync, readdirSync, readFileSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -111,6 +111,19 @@ test('a data folder whose path is too long for a socket', async (t) => {
       assert.deepEqual(processesIn(settings), []);
     });
   }
+});
+
+test('a data folder keeps what its owner already had in it', async () => {
+  const settings = { ...(await trialSettings()), JANUS_URLS: 'none' };
+  const files = ['claims', 'socket', 'logs', 'uploads'].map((folder) =>
+    path.join(settings.DATA_DIR, folder, 'notes.txt'),
+  );
+  for (const file of files) {
+    await mkdir(path.dirname(file), { recursive: true });
+    await writeFile(file, 'Mine');
+  }
+  await (await runCli(settings).ready()).stop();
+  for (const file of files) assert.equal(await readFile(file, 'utf8'), 'Mine');
 });
 
 test('mistakes end it with a message and no stack trace', async () => {

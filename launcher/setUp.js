@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { SetupProblem } from './problem.js';
 import { inPackage, PROGRESS, runVisibly } from './programs.js';
@@ -30,11 +31,18 @@ function matchesLockFile() {
   );
 }
 
+/** node-gyp would download the headers that come with Node, which fails behind many a firewall. */
+function ownHeaders() {
+  const nodeDir = path.resolve(process.execPath, '../..');
+  return existsSync(path.join(nodeDir, 'include/node/node.h')) && { npm_config_nodedir: nodeDir };
+}
+
 async function installNpmPackages() {
-  console.error('Installing npm packages…');
+  console.error('Installing npm packages, which takes a minute or two…');
   // These outweigh NODE_ENV=production, and the options of the npm command that runs this.
   const options = ['--include=dev', '--no-dry-run', '--no-global', '--no-audit', '--no-fund'];
-  if ((await runVisibly(['npm', 'ci', ...options], { stdio: PROGRESS })) !== 0) {
+  const code = await runVisibly(['npm', 'ci', ...options], { stdio: PROGRESS, env: ownHeaders() });
+  if (code !== 0) {
     throw new SetupProblem('The npm packages could not be installed. Run: npm ci --include=dev');
   }
 }

@@ -1,10 +1,10 @@
 import { findChromium } from '../e2e/support/chromium.js';
-import { findProgram } from '../launcher/programs.js';
+import { ADMIN_FOLDERS, findProgram } from '../launcher/programs.js';
 import { COMPILER, JANUS, POSTGRES } from '../launcher/systemPackages.js';
 
 const tool = (program, debianPackage = program) => ({
   title: debianPackage,
-  isHere: () => findProgram(program, ['/usr/sbin', '/sbin']),
+  isHere: () => findProgram(program, ADMIN_FOLDERS),
   packages: [debianPackage],
 });
 
