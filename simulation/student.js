@@ -4,6 +4,7 @@ import { ACTIVITY_EVENTS } from '#rules/activities.js';
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { SECOND } from '#rules/limits.js';
+import { isStaff } from '#rules/permissions.js';
 import { PUSH_EVENTS } from '#rules/pushes.js';
 
 import { saveAnswers, startAttempt, submitAnswers } from './activities.js';
@@ -31,15 +32,18 @@ const LINES = {
     'How long do we have left?',
     'Can someone explain the second part?',
   ],
+  toStaff: ['Got it, thanks!', 'Okay!', 'Thanks, that helps.', 'Understood.', 'Will do.'],
+  stuck: ['We are stuck on the second part. Could someone come over?'],
   calledOn: ['I have no microphone, so I will type: could you explain that last step again?'],
   written: ['I compared the two examples and looked for what they share.', 'I am not sure yet.'],
 };
 
 /** The chance of each thing at each turn. A student takes a turn about every 20 seconds. */
 const HABITS = {
-  main: { chat: 0.07, raiseHand: 0.03, lowerHand: 0.2, askHelp: 0, withdrawHelp: 0 },
-  breakout: { chat: 0.25, raiseHand: 0.02, lowerHand: 0.3, askHelp: 0.03, withdrawHelp: 0.02 },
+  main: { chat: 0.04, raiseHand: 0.015, lowerHand: 0.1, askHelp: 0 },
+  breakout: { chat: 0.2, raiseHand: 0.02, lowerHand: 0.3, askHelp: 0.01 },
 };
+const REPLY_CHANCE = 0.15;
 
 const anyOf = (items) => items[Math.floor(Math.random() * items.length)];
 
@@ -54,16 +58,20 @@ export class SimulatedStudent {
 
   /**
    * `speed` divides every wait. `recall(question)` gives the indexes of the options that they have
-   * learnt are right, if they have. `onProblem` hears of anything that should not have failed.
+   * learnt are right, if they have. Someone `outspoken` always answers staff, and asks for help in
+   * every breakout room. `onProblem` hears of anything that should not have failed.
    */
-  constructor(person, { speed = 1, recall = () => undefined, onProblem }) {
-    Object.assign(this, { person, speed, recall, onProblem, skill: 0.55 + 0.4 * Math.random() });
+  constructor(person, { speed = 1, recall = () => undefined, outspoken = false, onProblem }) {
+    const skill = 0.55 + 0.4 * Math.random();
+    Object.assign(this, { person, speed, recall, outspoken, onProblem, skill });
   }
 
   /** Knocks at a class, and then takes part in it and in the course's later ones until `stop()`. */
   async attend(sessionId) {
     await this.person.connect();
     const reactions = {
+      disconnect: () => this.#comeBack(),
+      [CLASS_EVENTS.chat]: (message) => this.#reply(message),
       [CLASS_EVENTS.seatChanged]: (seat) => this.#takeSeat(seat),
       [CLASS_EVENTS.courseChanged]: ({ courseId }) => this.#findLiveClass(courseId),
       [PUSH_EVENTS.push]: (push) => acknowledge(this.person, [push]),
@@ -110,12 +118,35 @@ export class SimulatedStudent {
     if (live && live.id !== this.person.sessionId) await this.#enter(live.id);
   }
 
+  /** Connections time out while a laptop sleeps. */
+  async #comeBack() {
+    await this.#wait(1, 3);
+    await this.#enter(this.person.sessionId);
+  }
+
   async #takeSeat(seat) {
-    const calledOn = seat.calledOnAt && seat.calledOnAt !== this.#seat?.calledOnAt;
+    const before = this.#seat;
+    const isNew = (field) => seat[field] && seat[field] !== before?.[field];
     this.#seat = seat;
-    if (!calledOn) return;
-    await this.#wait(2, 4);
-    await this.person.say(anyOf(LINES.calledOn));
+    if (isNew('calledOnAt')) {
+      await this.#wait(2, 4);
+      await this.person.say(anyOf(LINES.calledOn));
+    } else if (isNew('roomId') && this.outspoken) {
+      await this.#wait(5, 8);
+      if (this.#seat?.roomId === seat.roomId) await this.#askForHelp();
+    }
+  }
+
+  async #askForHelp() {
+    await this.person.send(BREAKOUT_EVENTS.askHelp);
+    await this.person.say(anyOf(LINES.stuck));
+  }
+
+  async #reply({ role }) {
+    if (!isStaff(role) || !this.person.user.verified) return;
+    if (!this.outspoken && Math.random() > REPLY_CHANCE) return;
+    await this.#wait(2, 7);
+    await this.person.say(anyOf(LINES.toStaff));
   }
 
   async #takeTurns() {
@@ -133,8 +164,7 @@ export class SimulatedStudent {
     if (feelsLike(handRaisedAt ? 'lowerHand' : 'raiseHand')) {
       await person.send(CLASS_EVENTS.raiseHand, { raised: !handRaisedAt });
     }
-    if (feelsLike('askHelp')) await person.send(BREAKOUT_EVENTS.askHelp);
-    else if (feelsLike('withdrawHelp')) await person.send(BREAKOUT_EVENTS.withdrawHelp);
+    if (feelsLike('askHelp')) await this.#askForHelp();
   }
 
   async #workThrough(activity) {

@@ -13,13 +13,25 @@ const join = (...streams) => pipeline(...streams, () => {});
 
 const asScriptValue = (value) => JSON.stringify(value).replaceAll('<', '\\u003c');
 
-/** Stores a sign-in as the app itself does, and goes on to `path`. */
+/**
+ * Stores a sign-in as the app itself does, and goes on to `path`. A browser's tabs share one
+ * sign-in, so it asks before replacing someone else's.
+ */
 const signedInPage = (person, path) => `<!doctype html>
-<meta charset="utf-8"><title>Virtual Classroom demo</title>
+<html lang="en"><meta charset="utf-8"><title>Virtual Classroom demo</title>
+<body hidden style="font: 18px/1.5 system-ui; max-width: 30em; margin: 20vh auto; padding: 1em">
+<h1>Open this link in a private window</h1>
+<p>Someone else is signed in here, and a browser's tabs share one sign-in.</p>
+<button style="font: inherit; padding: 0.5em 1em" onclick="enter()">Switch this window instead</button>
 <script>
   const entry = ${asScriptValue(storedSignIn(person))};
-  localStorage.setItem(entry.name, entry.value);
-  location.replace(${asScriptValue(path)});
+  function enter() {
+    localStorage.setItem(entry.name, entry.value);
+    location.replace(${asScriptValue(path)});
+  }
+  const current = JSON.parse(localStorage.getItem(entry.name))?.state.user;
+  if (current && current.email !== ${asScriptValue(person.user.email)}) document.body.hidden = false;
+  else enter();
 </script>`;
 
 /**

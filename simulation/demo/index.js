@@ -33,7 +33,7 @@ export async function startDemo(port, report) {
 
   try {
     const onProblem = (error) => report(`A simulated student had a problem: ${error.message}`);
-    lesson = await stageLesson(product.school, { onProblem });
+    lesson = await stageLesson(product, { onProblem });
     entrance = await openEntrance(port, Number(new URL(product.origin).port));
   } catch (error) {
     await stop();

@@ -1,7 +1,10 @@
 import { CLASS_EVENTS } from '#rules/classroom.js';
+import { DAY } from '#rules/limits.js';
 
 import { createQuiz } from '../activities.js';
 import { SimulatedStudent } from '../student.js';
+import { QUIZ, recall } from './quizzes.js';
+import { teachYesterday } from './yesterday.js';
 
 const NAMES = `Amara Bao Carlos Dalia Emeka Freya Gil Hana Idris Jun Kavya Luca Mei Noor Oskar
   Priya Quinn Rafael Sofia Tariq Uma Viktor Wanjiru`.split(/\s+/);
@@ -9,41 +12,27 @@ const MEMBERS_IN_LOBBY = 4;
 
 const simulated = (name) => `${name} (simulated)`;
 
-const choice = (prompt, options, ...correct) => ({
-  kind: correct.length > 1 ? 'multi' : 'single',
-  prompt,
-  options,
-  correct,
-  points: 2,
-});
+const OPENING_CHAT = [
+  'Good morning, everyone!',
+  'Did anyone finish the reading on organelles?',
+  'I did, and I have a question about it.',
+];
 
-const QUIZ = {
-  title: 'Parts of a cell',
-  timeLimitMin: 5,
-  questions: [
-    choice('Where does a plant cell keep most of its DNA?', ['Vacuole', 'Nucleus', 'Cell wall'], 1),
-    choice('Which part builds proteins?', ['Ribosome', 'Lysosome', 'Cell membrane'], 0),
-    choice('Which of these has no nucleus?', ['A yeast cell', 'A nerve cell', 'A bacterium'], 2),
-    choice(
-      'Which do plant cells have that animal cells lack?',
-      ['Chloroplasts', 'Mitochondria', 'A cell wall', 'Cytoplasm'],
-      0,
-      2,
-    ),
-    choice('Which gas do mitochondria use up?', ['Nitrogen', 'Oxygen', 'Carbon dioxide'], 1),
-  ],
-};
-
-/** The key to a question of the quiz, unless the question has since been edited. */
-const recall = ({ prompt, options }) =>
-  QUIZ.questions.find((known) => known.prompt === prompt && `${known.options}` === `${options}`)
-    ?.correct;
+/** So that the instructor walks in on some chat and two raised hands. */
+async function startTalking(students) {
+  for (const [place, line] of OPENING_CHAT.entries()) await students[place].say(line);
+  for (const student of [students[2], students[5]]) {
+    await student.send(CLASS_EVENTS.raiseHand, { raised: true });
+  }
+}
 
 /**
- * A live class that only lacks its instructor: a draft quiz, and 24 simulated people, of whom a few
- * and one unverified guest still wait in the lobby. `ownStudent` is an account for a real person.
+ * A course with yesterday's records, and a live class that only lacks its instructor: a draft quiz,
+ * and 24 simulated people, of whom a few and one unverified guest still wait in the lobby.
+ * `ownStudent` is an account for a real person. `advance(ms)` moves the server's clock.
  */
-export async function stageLesson(school, options) {
+export async function stageLesson({ school, advance }, options) {
+  await advance(-DAY);
   const instructor = await school.signUp('Demo Instructor', 'instructor@demo.example');
   const course = await instructor.post('/courses', { title: 'Biology 101 (demo)', term: 'Demo' });
   async function enrol(displayName, mailName) {
@@ -53,17 +42,22 @@ export async function stageLesson(school, options) {
   }
   const ownStudent = await enrol('Demo Student', 'student');
   const members = await Promise.all(NAMES.map((name) => enrol(simulated(name), name)));
+  await teachYesterday({ instructor, course, students: [...members, ownStudent] }, advance);
+
   const quiz = await createQuiz({ instructor, course }, QUIZ);
   const session = await instructor.post(`/courses/${course.id}/sessions`, { durationMin: 60 });
 
   const people = [...members, await school.guest(simulated('Yusuf'))];
-  const cast = people.map((person) => new SimulatedStudent(person, { recall, ...options }));
+  const cast = people.map(
+    (person, place) => new SimulatedStudent(person, { recall, outspoken: place === 0, ...options }),
+  );
   await Promise.all(cast.map((student) => student.attend(session.id)));
 
   await instructor.connect();
   const userIds = members.slice(0, -MEMBERS_IN_LOBBY).map((person) => person.id);
   await instructor.send(CLASS_EVENTS.admit, { sessionId: session.id, userIds });
   instructor.drop();
+  await startTalking(members);
 
   const stop = () => Promise.all(cast.map((student) => student.stop()));
   return { course, session, quiz, instructor, ownStudent, stop };

@@ -13,13 +13,18 @@ import { openRooms } from '../breakouts.js';
 import { sendPush, watchReceipts } from '../pushes.js';
 import { stageLesson } from './lesson.js';
 
-const { school } = await serveForTests();
+const server = await serveForTests();
 
 test("the demo's students take part in a whole lesson, and come to the next", async (t) => {
   const problems = [];
-  const lesson = await stageLesson(school, { speed: 40, onProblem: (one) => problems.push(one) });
+  const lesson = await stageLesson(server, { speed: 40, onProblem: (one) => problems.push(one) });
   t.after(lesson.stop);
   const { instructor, course, session, quiz } = lesson;
+
+  const [earlier] = (await instructor.get(`/courses/${course.id}/gradebook`)).sessions;
+  const { students } = await instructor.get(`/sessions/${earlier.id}/attendance`);
+  const exceptions = students.map((one) => one.status).filter((status) => status !== 'present');
+  assert.deepEqual(exceptions, ['absent', 'late', 'late']);
 
   const { people, lobby } = await instructor.enter(session.id);
   const labelled = [...people, ...lobby].filter(({ name }) => name.endsWith('(simulated)'));
@@ -51,6 +56,14 @@ test("the demo's students take part in a whole lesson, and come to the next", as
       assert.equal(submissions.filter((one) => one.submittedAt).length, 23);
     });
   }
+
+  server.services.io.disconnectSockets(true);
+  await eventually(() => assert.ok(instructor.socket.disconnected));
+  await instructor.enter();
+  await eventually(async () => {
+    assert.equal(server.services.io.sockets.sockets.size, 25);
+    assert.equal((await instructor.snapshot()).people.length, 25);
+  });
 
   await instructor.post(`/sessions/${session.id}/end`);
   const next = await instructor.post(`/courses/${course.id}/sessions`, { durationMin: 60 });
