@@ -1,62 +1,69 @@
-import { readdirSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
+import { openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildWhatIsStale, exportApp } from '../launcher/build.js';
-import { startPostgres } from '../launcher/postgres.js';
+import { createQueue } from '#rules/queue.js';
+
 import { runCommand, SetupProblem } from '../launcher/problem.js';
-import { inPackage, packageProgram, runVisibly } from '../launcher/programs.js';
+import { runVisibly } from '../launcher/programs.js';
 import { throwawayFolder } from '../testing/folders.js';
 import { continueInIsolation } from './isolate.js';
+import { AFTER_BUILD, IN_BACKGROUND, STAGES } from './stages.js';
 
-// A test file that hangs fails its stage instead of holding up the run.
-const FILE_LIMIT_MS = 5 * 60_000;
+const showHeading = (name) => console.log(`\n=== ${name} ===\n`);
 
-const testFilesIn = (folder) =>
-  readdirSync(inPackage(folder), { recursive: true })
-    .filter((file) => file.endsWith('.test.js'))
-    .map((file) => path.join(folder, file));
-
-function runNodeTests(folders, args, env) {
-  const namesFiles = args.some((arg) => arg.endsWith('.js'));
-  const options = [
-    '--test-reporter=spec',
-    `--test-concurrency=${Math.min(availableParallelism(), 4)}`,
-    `--test-timeout=${FILE_LIMIT_MS}`,
-  ];
-  const files = namesFiles ? [] : folders.flatMap(testFilesIn);
-  if (!namesFiles && files.length === 0) throw new Error(`No tests in ${folders.join(', ')}.`);
-  return runVisibly([process.execPath, '--test', ...options, ...args, ...files], { env });
+async function runStage(name, run, args = []) {
+  const startedAt = Date.now();
+  const code = await STAGES[name](run, args).catch(console.error);
+  return { name, passed: code === 0, seconds: Math.round((Date.now() - startedAt) / 1000) };
 }
 
-/** Each takes further arguments for its runner, and gives an exit code. */
-const STAGES = {
-  lint: () => runVisibly(['npm', 'run', '--silent', 'lint']),
-  rules: (args) => runNodeTests(['rules', 'meeting'], args),
-  async server(args) {
-    const tuning = ['fsync=off', 'max_connections=400'];
-    const { url, stop } = await startPostgres(await throwawayFolder(), console.log, tuning);
-    return runNodeTests(['server', 'simulation'], args, { TEST_DATABASE_URL: url }).finally(stop);
-  },
-  async launcher(args) {
-    await buildWhatIsStale();
-    return runNodeTests(['launcher'], args);
-  },
-  app: (args) => runVisibly([packageProgram('jest'), ...args], { env: { NODE_ENV: 'test' } }),
-  bundles() {
-    const outdir = inPackage('dist', 'phones');
-    const platforms = ['--platform', 'android', '--platform', 'ios'];
-    return exportApp([
-      ...platforms,
-      '--no-bytecode',
-      '--no-minify',
-      '--output-dir',
-      outdir,
-    ]).finally(() => rm(outdir, { recursive: true, force: true }));
-  },
-  browser: (args) => runVisibly([process.execPath, 'scripts/e2e.js', ...args]),
-};
+function runInFront(name, args) {
+  showHeading(name);
+  return runStage(name, runVisibly, args);
+}
+
+/** Runs a stage at the lowest priority, and keeps its `output` for later. */
+async function runBehind(name) {
+  const logFile = path.join(await throwawayFolder(), 'output');
+  const log = openSync(logFile, 'a');
+  const result = await runStage(name, (command, options) =>
+    runVisibly(['nice', '-n', '19', ...command], { ...options, stdio: ['ignore', log, log] }),
+  );
+  return { ...result, output: readFileSync(logFile, 'utf8') };
+}
+
+async function runAll() {
+  const inTurn = createQueue();
+  const behind = new Map(IN_BACKGROUND.map((name) => [name, inTurn(() => runBehind(name))]));
+  const results = [];
+  for (const name of Object.keys(STAGES).filter((each) => !behind.has(each))) {
+    const canRun = !AFTER_BUILD.includes(name) || (await behind.get('build')).passed;
+    results.push(canRun ? await runInFront(name) : { name, passed: false, seconds: 0 });
+  }
+  return [...(await Promise.all(behind.values())), ...results];
+}
+
+async function runOne(name, args) {
+  if (AFTER_BUILD.includes(name)) {
+    const build = await runStage('build', runVisibly);
+    if (!build.passed) return [build];
+  }
+  return [await runInFront(name, args)];
+}
+
+function report(results) {
+  for (const { name, output } of results.filter((result) => result.output)) {
+    showHeading(name);
+    console.log(output.trimEnd());
+  }
+  showHeading('summary');
+  for (const { name, passed, seconds } of results) {
+    console.log(`${passed ? 'ok    ' : 'FAILED'}  ${name.padEnd(9)}${seconds} s`);
+  }
+  const failed = results.filter(({ passed }) => !passed).length;
+  console.log(`\nStages: ${results.length - failed} passed, ${failed} failed`);
+  process.exitCode = failed > 0 ? 1 : 0;
+}
 
 await runCommand(async () => {
   const [chosen, ...args] = process.argv.slice(2);
@@ -65,20 +72,5 @@ await runCommand(async () => {
     throw new SetupProblem(`Usage: npm test -- [${names.join(' | ')}] [arguments for its runner]`);
   }
   await continueInIsolation();
-
-  const summary = [];
-  for (const name of chosen ? [chosen] : names) {
-    console.log(`\n=== ${name} ===\n`);
-    const startedAt = Date.now();
-    let passed = false;
-    try {
-      passed = (await STAGES[name](args)) === 0;
-    } catch (error) {
-      console.error(error);
-    }
-    const seconds = Math.round((Date.now() - startedAt) / 1000);
-    summary.push(`${passed ? 'ok    ' : 'FAILED'}  ${name.padEnd(9)}${seconds} s`);
-    if (!passed) process.exitCode = 1;
-  }
-  console.log(`\n=== summary ===\n\n${summary.join('\n')}`);
+  report(await (chosen ? runOne(chosen, args) : runAll()));
 });
