@@ -26,10 +26,26 @@ function rangeInView({ scrolled, room, size, count, spare }) {
   return [Math.max(0, to - shown - 2 * spare), to];
 }
 
+const contentOf = (column, item) => (item ? column.cell(item) : column.heading);
+
+// Scrolling across then draws one new column, not every cell in view.
+const Cell = memo(function Cell({ item, column, index, width }) {
+  const styles = useStyles();
+  return (
+    <View
+      role={item ? 'cell' : 'columnheader'}
+      aria-colindex={index + 2}
+      style={[styles.cell, { width }]}
+    >
+      {contentOf(column, item)}
+    </View>
+  );
+});
+
 /** The cells of the headings, or of `item`'s row. */
 function Cells({ item, frozen, columns, from, to, sizes, ground }) {
   const styles = useStyles();
-  const content = (column) => (item ? column.cell(item) : column.heading);
+  const pinned = useMemo(() => contentOf(frozen, item), [frozen, item]);
   return (
     <>
       <Pinned
@@ -38,18 +54,17 @@ function Cells({ item, frozen, columns, from, to, sizes, ground }) {
         aria-colindex={1}
         style={[styles.cell, styles.frozen, ground, { width: sizes.frozen }]}
       >
-        {content(frozen)}
+        {pinned}
       </Pinned>
       <View aria-hidden style={{ width: from * sizes.column }} />
       {columns.slice(from, to).map((column, index) => (
-        <View
+        <Cell
           key={column.key}
-          role={item ? 'cell' : 'columnheader'}
-          aria-colindex={from + index + 2}
-          style={[styles.cell, { width: sizes.column }]}
-        >
-          {content(column)}
-        </View>
+          item={item}
+          column={column}
+          index={from + index}
+          width={sizes.column}
+        />
       ))}
     </>
   );
