@@ -206,6 +206,8 @@ test('the editor guards typed work, and a grader accepts and marks a late versio
   const { course, instructor, students } = await product.school.openCourse({ students: ['Ada'] });
   const page = await openAs(instructor, { path: activitiesPath(course), ...phone });
   await buttonIn(page, 'New activity').click();
+  await buttonIn(page, 'Save draft').click();
+  await expect(page.getByText('Enter a title.').last()).toBeInViewport();
   await page.getByLabel('Title').fill('Essay');
   await page.getByRole('radio', { name: 'Short text' }).click();
   await page.getByLabel('Question text').fill('Why do cells divide?');

@@ -13,11 +13,11 @@ export function choiceScore({ correct, points }, answer) {
   return right > wrong ? (points * (right - wrong)) / correct.length : 0;
 }
 
-/** The text and file questions that staff give points for. A blank answer earns 0 by itself. */
+export const isMarkedByStaff = (question) => !isChoice(question) && question.points > 0;
+
+/** The questions that wait for points from staff. A blank answer earns 0 by itself. */
 export const questionsToMark = (questions, answers) =>
-  questions.filter(
-    (question) => !isChoice(question) && question.points > 0 && question.id in answers,
-  );
+  questions.filter((question) => isMarkedByStaff(question) && question.id in answers);
 
 /** One question's points for showing, or undefined while they wait for staff. */
 export function pointsEarned(question, { answers, marks }) {

@@ -30,12 +30,13 @@ export const useResults = (activityId, mayGrade) =>
     },
   });
 
-/** One student's submission, for a row of `useSubmissions`. */
+/** One student's submission, for a row of `useResults`. */
 export function useReview(row) {
   const path = ACTIVITIES.submission(row);
   const query = useResource(path, { gcTime: 0 });
 
   async function savePoints({ marks, revision }) {
+    if (Object.keys(marks).length === 0) return;
     // A refusal may mean that newer answers have arrived, so it refreshes too.
     await api.patch(path, { marks, revision }).finally(() => void refreshResources());
     showToast('Points saved', row.name);

@@ -6,14 +6,14 @@ import { pickFile } from '@/services/files';
 import { discardKeptFile, keepFile } from '@/services/keptFiles';
 import { serverNow } from '@/services/serverClock';
 import { sendSheet } from '@/services/submissionQueue';
-import { changeSheet, restoreSheets, sheetAt, sheetKey } from '@/stores/answerSheets';
+import { changeSheet, isOwnKey, restoreSheets, sheetAt, sheetKey } from '@/stores/answerSheets';
 import { stampFor, withNews } from '@/utils/answerSheet';
 
 async function takeIn(activityId, request) {
   const key = sheetKey(activityId);
   const [activity] = await Promise.all([request, restoreSheets()]);
   // Staff get the activity without a submission, and have no sheet.
-  if ('submission' in activity) {
+  if ('submission' in activity && isOwnKey(key)) {
     await changeSheet(key, (sheet) => withNews({ ...sheet, refusal: null }, activity));
   }
   return activity;

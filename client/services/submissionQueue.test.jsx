@@ -8,7 +8,7 @@ import { Runner } from '@/components/activities/Runner';
 import { useSubmissionQueue } from '@/hooks/useSubmissionQueue';
 import { useQuestion } from '@/services/feedback';
 import { queryClient } from '@/services/queries';
-import { rememberSignIn } from '@/stores/account';
+import { forgetSignIn, rememberSignIn } from '@/stores/account';
 import { useAnswerSheets } from '@/stores/answerSheets';
 import { standInForQuiz } from '@/testing/activityServer';
 import { MINUTE, SECOND } from '#rules/limits.js';
@@ -145,6 +145,22 @@ test('another account on the device neither sees nor sends queued answers', asyn
   expect(sent('post submissions')).toMatchObject([
     { token: 'ada', body: { answers: { pick: 1 } } },
   ]);
+});
+
+test('signing out leaves answers on the device only while the server lacks them', async () => {
+  async function signOut() {
+    screen.unmount();
+    forgetSignIn();
+    await pass();
+  }
+  await signOut();
+  expect(await storedSheets()).toEqual(['answers:ada:quiz']);
+
+  server.online = true;
+  await launchApp();
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  await signOut();
+  expect(await storedSheets()).toEqual([]);
 });
 
 test('when time runs out offline, the answers are submitted as of their last change', async () => {

@@ -54,3 +54,15 @@ export async function restoreSheets() {
     if (sheet?.changedAt > (sheetAt(key)?.changedAt ?? -1)) changeSheet(key, () => sheet);
   }
 }
+
+// Someone who signs out leaves on the device only the work that the server does not have.
+useAccount.subscribe(({ user }, before) => {
+  if (user?.id === before.user?.id) return;
+  const sheets = { ...useAnswerSheets.getState().sheets };
+  for (const [key, { unsaved, tappedAt }] of Object.entries(sheets)) {
+    if (unsaved.length > 0 || tappedAt) continue;
+    delete sheets[key];
+    AsyncStorage.removeItem(key).catch(() => {});
+  }
+  useAnswerSheets.setState({ sheets });
+});

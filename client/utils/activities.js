@@ -44,13 +44,16 @@ export function timingText({ automatic, submittedAt, receivedAt }) {
     : `Arrived ${momentText(receivedAt)}`;
 }
 
+/** Keeps a short phrase on one line. */
+export const unbroken = (phrase) => phrase.replaceAll(' ', '\u00A0');
+
 export const factsOf = ({ type, questionCount, totalPoints, timeLimitMin, dueAt }) =>
   [
     ACTIVITY_TYPES[type],
     countOf(questionCount, 'question'),
     type !== 'poll' && pointsText(totalPoints),
     timeLimitMin && `${timeLimitMin} min`,
-    dueAt && `Due ${whenText(dueAt)}`,
+    dueAt && unbroken(`Due ${whenText(dueAt)}`),
   ].filter(Boolean);
 
 /** Where a student stands with an activity, as the props of a Badge. */

@@ -11,8 +11,9 @@ import { ACTIVITY_TYPES } from '#rules/activities.js';
 export function ActivityBanner() {
   const [dismissedIds, setDismissedIds] = useState([]);
   const runningId = useClassroom(({ panel }) => panel?.params?.activityId);
+  const listIsOpen = useClassroom(({ panel }) => panel?.key === 'activities') && !runningId;
   const activity = useWorkToDo().find(({ id }) => id !== runningId && !dismissedIds.includes(id));
-  if (!activity) return null;
+  if (!activity || listIsOpen) return null;
   return (
     <Notice
       key={activity.id}

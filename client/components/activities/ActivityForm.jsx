@@ -142,8 +142,17 @@ function Readiness() {
   );
 }
 
+/** The first error in words, since its field may be far up the page. */
+function firstError({ questions = [], ...settings }) {
+  const index = questions.findIndex(Boolean);
+  const inQuestion = Object.values(questions[index] ?? {})
+    .flat()
+    .find(Boolean);
+  return Object.values(settings)[0] ?? `Question ${index + 1}: ${inQuestion}`;
+}
+
 function Fields({ saved, onDone }) {
-  const { dirty, isValid, submitCount } = useFormikContext();
+  const { dirty, errors, isValid, submitCount } = useFormikContext();
   useLeaveGuard(dirty && !saved);
   const leave = useEffectEvent(onDone);
   useEffect(() => {
@@ -155,7 +164,7 @@ function Fields({ saved, onDone }) {
       <Questions />
       <Readiness />
       {submitCount > 0 && !isValid && (
-        <Notice tone="danger" message="Not saved yet. Correct what is marked above." />
+        <Notice tone="danger" message="Not saved yet" detail={firstError(errors)} />
       )}
       <SubmitButton label="Save draft" icon="save" />
     </ScrollBody>

@@ -12,6 +12,11 @@ import { ACTIVITY_LIMITS, isChoice } from '#rules/activities.js';
 
 const { answerLength } = ACTIVITY_LIMITS;
 
+function Verdict({ correct, picked }) {
+  if (correct) return <Badge label="Correct" icon="checkmark" tone="success" />;
+  return picked && <Badge label="Wrong" icon="close" tone="danger" />;
+}
+
 function Choices({ question, answer, onChange, showsKey }) {
   const role = roleFor(question.kind);
   const picks = [answer ?? []].flat();
@@ -30,8 +35,8 @@ function Choices({ question, answer, onChange, showsKey }) {
           selected={picks.includes(index)}
           onPress={onChange && (() => pick(index))}
         >
-          {showsKey && question.correct?.includes(index) && (
-            <Badge label="Correct" icon="checkmark" tone="success" />
+          {showsKey && question.correct?.length > 0 && (
+            <Verdict correct={question.correct.includes(index)} picked={picks.includes(index)} />
           )}
         </OptionRow>
       ))}

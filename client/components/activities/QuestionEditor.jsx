@@ -44,7 +44,7 @@ export function FoldedQuestion({ index, onOpen }) {
 
 export function QuestionEditor({ index, isLast, scored, autoFocus, onMove, onRemove }) {
   const name = `questions[${index}]`;
-  const [{ value: question }, , { setValue }] = useField(name);
+  const [{ value: question }, { error }, { setValue }] = useField(name);
   const change = (changes) => setValue({ ...question, ...changes });
 
   async function remove() {
@@ -87,10 +87,11 @@ export function QuestionEditor({ index, isLast, scored, autoFocus, onMove, onRem
         onChange={(kind) => change(asKind(question, kind))}
       />
       <TextField multiline autoFocus={autoFocus} name={`${name}.prompt`} label="Question text" />
-      {isChoice(question) && (
+      {/* A field with an error stays in view even where it no longer applies, to be corrected. */}
+      {(isChoice(question) || error?.options) && (
         <OptionsEditor name={name} question={question} scored={scored} onChange={change} />
       )}
-      {scored && (
+      {(scored || error?.points) && (
         <TextField
           name={`${name}.points`}
           label="Points"

@@ -6,14 +6,14 @@ import { VersionNotice } from '@/components/activities/VersionNotice';
 import { Badge } from '@/components/Badge';
 import { ChipChoice } from '@/components/Chip';
 import { Fetched } from '@/components/Fetched';
-import { Form, SubmitButton } from '@/components/Form';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/Input';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { useReview } from '@/hooks/useGrading';
 import { submissionBadge } from '@/utils/activities';
 import { marksSchema } from '#rules/activities.js';
-import { pointsEarned, questionsToMark } from '#rules/scoring.js';
+import { isMarkedByStaff, pointsEarned, questionsToMark } from '#rules/scoring.js';
 
 /** The form holds only what this grader typed, so saving leaves another grader's points alone. */
 function PointsField({ question, number, stored }) {
@@ -32,7 +32,7 @@ function PointsField({ question, number, stored }) {
   );
 }
 
-function Versions({ activity, submission, accepting, typed }) {
+function Versions({ activity, submission, accepting }) {
   const { versions } = submission;
   const [shownId, setShownId] = useState(null);
   const version =
@@ -73,40 +73,34 @@ function Versions({ activity, submission, accepting, typed }) {
           )}
         </QuestionBlock>
       ))}
-      {toMark.length > 0 && <SubmitButton label="Save points" disabled={!typed} />}
     </>
   );
 }
 
-/** One student's answers, with points for the written ones. Closing it saves what was typed. */
+/** One student's answers, with points for the written ones. */
 export function ReviewSheet({ activity, row, onClose }) {
   const { query, savePoints, accepting } = useReview(row);
-  async function save(values) {
-    await savePoints(values);
-    onClose();
-  }
+  const sheet = {
+    title: row.name,
+    onClose,
+    children: (
+      <Fetched query={query}>
+        {(submission) => (
+          <Versions activity={activity} submission={submission} accepting={accepting} />
+        )}
+      </Fetched>
+    ),
+  };
+  if (!activity.questions.some(isMarkedByStaff)) return <Sheet {...sheet} />;
   return (
     // Typed points are for one revision of the answers, so a newer one starts the form afresh.
-    <Form
+    <FormSheet
       enableReinitialize
       schema={marksSchema(activity.questions)}
       initialValues={{ marks: {}, revision: query.data?.revision }}
-      onSubmit={save}
-    >
-      {({ dirty, submitCount, submitForm }) => (
-        <Sheet title={row.name} onClose={dirty && submitCount === 0 ? submitForm : onClose}>
-          <Fetched query={query}>
-            {(submission) => (
-              <Versions
-                activity={activity}
-                submission={submission}
-                accepting={accepting}
-                typed={dirty}
-              />
-            )}
-          </Fetched>
-        </Sheet>
-      )}
-    </Form>
+      submitLabel="Save points"
+      onSubmit={savePoints}
+      {...sheet}
+    />
   );
 }

@@ -3,17 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { SPACE } from '@/constants/theme';
-import { useUnfinishedSheets } from '@/hooks/useRunner';
+import { useUnfinishedSheets, useWork } from '@/hooks/useRunner';
 
 const MOST_SHOWN = 3;
 
-/** The way back to work on this device, also offline, when no course can be opened. */
-export function UnfinishedWork() {
+/** Asks the server too, since the work may have been closed, or finished on another device. */
+function Reminder({ activityId }) {
   const navigation = useNavigation();
-  const latest = useUnfinishedSheets().sort((a, b) => b.changedAt - a.changedAt);
-  return latest.slice(0, MOST_SHOWN).map(({ activity, tappedAt }) => (
+  const { sheet } = useWork(activityId);
+  if (!sheet) return null;
+  const { activity, tappedAt } = sheet;
+  return (
     <Notice
-      key={activity.id}
       icon={tappedAt ? 'cloud-offline' : 'pencil'}
       message={activity.title}
       detail={
@@ -25,10 +26,18 @@ export function UnfinishedWork() {
       action={{
         label: 'Open',
         'aria-label': `Open ${activity.title}`,
-        onPress: () => navigation.navigate('ActivityRunner', { activityId: activity.id }),
+        onPress: () => navigation.navigate('ActivityRunner', { activityId }),
       }}
     />
-  ));
+  );
+}
+
+/** The way back to work on this device, also offline, when no course can be opened. */
+export function UnfinishedWork() {
+  return useUnfinishedSheets()
+    .sort((a, b) => b.changedAt - a.changedAt)
+    .slice(0, MOST_SHOWN)
+    .map(({ activity }) => <Reminder key={activity.id} activityId={activity.id} />);
 }
 
 const styles = StyleSheet.create({

@@ -7,10 +7,9 @@ import { STATUSES } from '@/components/records/statuses';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';
+import { unbroken } from '@/utils/activities';
 import { clockText, countOf } from '@/utils/wording';
 import { TOP_PARTICIPATION } from '#rules/participation.js';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const countsText = ({ talkSeconds, chatCount, handRaises, responses }) =>
   [
@@ -19,7 +18,7 @@ const countsText = ({ talkSeconds, chatCount, handRaises, responses }) =>
     countOf(handRaises, 'hand raise'),
     countOf(responses, 'response'),
   ]
-    .map((count) => count.replaceAll(' ', NO_BREAK_SPACE))
+    .map(unbroken)
     .join(' · ');
 
 export function AttendanceCard({ student: { userId, name, status, minutes, participation } }) {

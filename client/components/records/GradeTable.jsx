@@ -61,8 +61,25 @@ const column = (key, title, detail, cellOf) => ({
   },
 });
 
+const SUMS = column('total', 'Total', 'of possible', (row) => `${row.total} / ${row.possible}`);
+
+/** Says what a total still lacks, so that ungraded work is not read as a 0. */
+function Total({ student }) {
+  const ungraded = student.grades.filter((cell) => cell === 'not_graded').length;
+  return (
+    <>
+      {SUMS.cell(student)}
+      {ungraded > 0 && (
+        <Text variant="caption" color="muted" centered>
+          {ungraded} to grade
+        </Text>
+      )}
+    </>
+  );
+}
+
 const columnsOf = ({ activities, sessions }) => [
-  column('total', 'Total', 'of possible', ({ total, possible }) => `${total} / ${possible}`),
+  { ...SUMS, cell: (student) => <Total student={student} /> },
   ...activities.map(({ id, title, totalPoints }, index) =>
     column(id, title, pointsText(totalPoints), (student) => student.grades[index]),
   ),
