@@ -2,6 +2,7 @@ import { CLASS_EVENTS } from '#rules/classroom.js';
 import { toPage } from '#rules/bridge.js';
 
 import { openRooms } from '../simulation/breakouts.js';
+import { heardBy } from '../testing/waiting.js';
 import { buttonIn, signInByCode } from './support/accounts.js';
 import { controlsOf, enterClass, openClassPanel, pressControl } from './support/classroom.js';
 import { expect, expectAccessible, test, VIEWPORTS } from './support/index.js';
@@ -44,7 +45,11 @@ test('media: a student checks their devices, enters muted, and gets only what is
 }) => {
   const { course, session, instructor } = await product.school.openClass({ students: 24 });
   const [zoe] = await product.school.enrol(course, ['Zoe']);
-  const student = await joinWithMedia(openAs, zoe, session, { ...onPhone, enter: false });
+  const student = await joinWithMedia(openAs, zoe, session, {
+    ...onPhone,
+    cameraHeight: 360,
+    enter: false,
+  });
   for (const name of ['Camera', 'Microphone']) await student.getByRole('switch', { name }).click();
   await expectToSee(student, zoe, { tile: student.getByLabel('Your camera preview') });
   const level = student.getByRole('progressbar', { name: 'Microphone level' });
@@ -153,6 +158,7 @@ test('media: a screen share fills the podium, with the camera inset at a smaller
   const { session, instructor, students } = await product.school.openClass({ students: 1 });
   const teacher = await joinWithMedia(openAs, instructor, session, {
     ...onPhone,
+    cameraHeight: 360,
     switchOn: ['Camera'],
   });
   const student = await joinWithMedia(openAs, students[0], session, { viewport: VIEWPORTS.tablet });
@@ -170,6 +176,40 @@ test('media: a screen share fills the podium, with the camera inset at a smaller
   await pressControl(teacher, 'Share screen');
   await expectArriving(student, { audio: 0, video: 1 });
   await expectToSee(student, instructor, { tile: camera });
+});
+
+test('media: in a breakout one member shares at a time, and goes on after a dropped line', async ({
+  product,
+  openAs,
+}) => {
+  const { session, instructor, students } = await product.school.openClass({
+    students: ['Ada', 'Ben'],
+  });
+  const [ada, ben] = students;
+  await openRooms(instructor, [students, []]);
+  const sockets = [];
+  const sharer = await joinWithMedia(openAs, ada, session, {
+    ...onPhone,
+    switchOn: ['Share screen'],
+    beforeLoad: (page) =>
+      page.routeWebSocket(/socket\.io/, (socket) => sockets.push(socket.connectToServer())),
+  });
+  const other = await joinWithMedia(openAs, ben, session, onPhone);
+  await expectToSee(other, ada, { source: 'screen' });
+  await pressControl(other, 'Share screen');
+  await expect(other.getByText('Ada is sharing a screen')).toBeVisible();
+
+  ada.drop();
+  const told = heardBy(instructor, CLASS_EVENTS.presenceChanged);
+  await Promise.all(sockets.map((socket) => socket.close()));
+  await expect.poll(() => told.flatMap(({ gone }) => gone)).toContain(ada.id);
+  await expect.poll(() => told.at(-1).people).toMatchObject([{ userId: ada.id, screenOn: true }]);
+  await expectToSee(other, ada, { source: 'screen' });
+
+  await pressControl(sharer, 'Share screen');
+  await expect(other.getByLabel(/^Ada’s screen/)).toBeHidden();
+  await pressControl(other, 'Share screen');
+  await expectToSee(sharer, ben, { source: 'screen' });
 });
 
 test('media: speech in a room moves its talk bar, and reaches staff looking in but no other room', async ({
@@ -210,5 +250,4 @@ test('media: speech in a room moves its talk bar, and reaches staff looking in b
   await expect.poll(secondsShown, { intervals: [250] }).toBeGreaterThan(seconds * 0.85);
   await expect(speaking).toBeHidden();
   expect(await secondsShown()).toBeLessThan(seconds * 1.15);
-  console.log('TALK', seconds, (await instructor.snapshot()).talk);
 });

@@ -21,6 +21,8 @@ class Link {
     });
     this.connection.onicecandidate = ({ candidate }) =>
       this.run(() => {
+        // A browser takes no TCP connections, so Janus has no use for these.
+        if (candidate?.protocol === 'tcp') return;
         const found = candidate?.candidate ? candidate.toJSON() : null;
         // Janus also learns addresses from the packets that reach it.
         this.send(MEDIA_EVENTS.candidate, { candidate: found }).catch(() => {});

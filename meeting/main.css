@@ -8,6 +8,8 @@ body {
 video {
   position: absolute;
   object-fit: cover;
+  /* Sets a camera off from the screen that it lies on. */
+  outline: 1px solid rgb(0 0 0 / 40%);
 }
 
 video.whole {

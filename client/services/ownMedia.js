@@ -19,7 +19,8 @@ export function toggleSource(source) {
   const sharesHere = ({ userId, roomId, screenOn }) =>
     screenOn && roomId === me.roomId && userId !== me.userId;
   const sharer = on && source === 'screen' && Object.values(people).find(sharesHere);
-  if (sharer) showToast(`${sharer.name} is sharing a screen`);
+  if (sharer)
+    showFailure({ message: `${sharer.name} is sharing a screen. One person shares at a time.` });
   else switchSource(source, on);
 }
 

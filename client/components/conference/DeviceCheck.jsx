@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ChipChoice } from '@/components/Chip';
 import { DeviceNotice, UnavailableNotice } from '@/components/conference/VideoNotices';
 import { Meter } from '@/components/Meter';
-import { Stack } from '@/components/Stack';
+import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { SPACE } from '@/constants/theme';
@@ -21,7 +21,16 @@ function MicLevel() {
     useConference.setState({ metering: true });
     return () => useConference.setState({ metering: false });
   }, []);
-  return <Meter label="Microphone level" value={level} max={1} color="success" />;
+  return (
+    <Row>
+      <Text variant="secondary" color="muted">
+        Level
+      </Text>
+      <Stack grow>
+        <Meter label="Microphone level" value={level} max={1} color="success" />
+      </Stack>
+    </Row>
+  );
 }
 
 /** Shown only when there is a choice. Browsers name devices once one has been switched on. */
@@ -76,7 +85,7 @@ export function DeviceCheck() {
   const staff = useClassroom((state) => isStaff(state.role));
   if (!mic) return null;
   return (
-    <Stack gap="small">
+    <Stack gap="medium">
       <UnavailableNotice />
       <DeviceNotice />
       <DeviceControls mic={mic} camera={camera} micHint={staff ? null : 'Students enter muted.'} />

@@ -3,10 +3,11 @@ import { Linking, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { MeetingFrame } from '@/components/conference/MeetingFrame';
-import { IconButton } from '@/components/IconButton';
-import { Row, Stack } from '@/components/Stack';
+import { Icon } from '@/components/Icon';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { showFailure } from '@/services/feedback';
 import { noteFailure, noteStatus, openBackupRoom, retryVideo } from '@/services/videoRecovery';
@@ -20,7 +21,7 @@ import { MEDIA_LIMITS } from '#rules/media.js';
 const FIRST_LOAD_MS = 30 * SECOND;
 // Android reports a load just before it reports that load's failure.
 const SETTLE_MS = SECOND;
-const WIDTH_FOR_LABELS = 440;
+const WIDTH_FOR_LABELS = 350;
 const NOWHERE = { x: 0, y: 0, width: 0, height: 0 };
 const MOVED = 'Your room has changed. Close the other window, and open this room’s meeting.';
 
@@ -48,7 +49,7 @@ function Platform({ url, mayCapture }) {
 
 function InsteadOfPlatform({ message, action }) {
   return (
-    <Stack grow gap="small" style={useStyles().instead}>
+    <Stack grow style={useStyles().instead}>
       <Text role="status" centered color="onFill">
         {message}
       </Text>
@@ -59,16 +60,20 @@ function InsteadOfPlatform({ message, action }) {
 
 /** A framed page's failure cannot always be seen, so the ways out are always in reach. */
 function WaysOut({ actions, labelled }) {
+  const styles = useStyles();
   return (
-    <Row style={useStyles().waysOut}>
-      {actions.map((action) =>
-        labelled ? (
-          <Button key={action.label} compact kind="quiet" {...action} />
-        ) : (
-          <IconButton key={action.label} color="onFill" fill="glass" {...action} />
-        ),
-      )}
-    </Row>
+    <View style={styles.waysOut}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Touchable key={label} aria-label={label} style={styles.wayOut} onPress={onPress}>
+          <Icon name={icon} size={18} color="onFill" />
+          {labelled && (
+            <Text variant="caption" color="onFill" numberOfLines={1}>
+              {label}
+            </Text>
+          )}
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
@@ -146,5 +151,15 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.tile,
   },
   instead: { alignItems: 'center', justifyContent: 'center', padding: SPACE.medium },
-  waysOut: { justifyContent: 'flex-end', padding: SPACE.tight, paddingRight: SPACE.small },
+  waysOut: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.tight },
+  wayOut: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.small,
+  },
 }));

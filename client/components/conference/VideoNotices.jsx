@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Stack';
 import { showToast } from '@/services/feedback';
 import { openSettings, SETTINGS_HINT } from '@/services/mediaPlatform';
 import { resumePlayback, takeMediaBack } from '@/services/meetingBridge';
 import { retryDevices } from '@/services/ownMedia';
 import { moveClassToThem, retryVideo, returnToClass } from '@/services/videoRecovery';
 import { useAccount } from '@/stores/account';
-import { useClassroom } from '@/stores/classroom';
+import { useCanInClass, useClassroom } from '@/stores/classroom';
 import { useConference } from '@/stores/conference';
 import { countOf } from '@/utils/wording';
 import { DEVICE_SOURCES } from '#rules/media.js';
@@ -21,6 +24,16 @@ const PROBLEMS = {
   busy: { say: (what) => `Your ${what} could not start`, hint: 'Close other calling apps.' },
 };
 const NAMES_LISTED = 3;
+
+/** They move to a line of their own together, so a phone keeps its width for the words. */
+function TwoActions({ main, other }) {
+  return (
+    <Row>
+      <Button compact kind="quiet" style={styles.other} {...other} />
+      <Button compact {...main} />
+    </Row>
+  );
+}
 
 export function UnavailableNotice() {
   const failing = useConference((state) => state.failures > 0);
@@ -45,46 +58,62 @@ export function DeviceNotice() {
   const sources = DEVICE_SOURCES.filter((source) => problems[source]?.reason === reason);
   const trouble = PROBLEMS[reason].say(sources.map((source) => DEVICE_NAMES[source]).join(' and '));
   const tryAgain = () => retryDevices(sources);
+  const wasAsked = sources.some((source) => problems[source].asked);
+  const action =
+    reason === 'denied' && openSettings
+      ? { label: 'Open settings', onPress: () => openSettings(tryAgain) }
+      : wasAsked && { label: 'Try again', onPress: tryAgain };
+  const dismiss = { label: 'Dismiss', onPress: () => useConference.setState({ problems: {} }) };
   return (
     <Notice
       icon={problems.mic ? 'mic-off' : 'videocam-off'}
       message={problems.mic ? `${trouble}, so you are listen-only` : trouble}
       detail={PROBLEMS[reason].hint}
-      action={
-        reason === 'denied' && openSettings
-          ? { label: 'Open settings', onPress: () => openSettings(tryAgain) }
-          : sources.some((source) => problems[source].asked) && {
-              label: 'Try again',
-              onPress: tryAgain,
-            }
-      }
     >
-      <IconButton
-        label="Dismiss"
-        icon="close"
-        color="noticeText"
-        onPress={() => useConference.setState({ problems: {} })}
-      />
+      {action ? (
+        <TwoActions main={action} other={dismiss} />
+      ) : (
+        <IconButton icon="close" color="noticeText" {...dismiss} />
+      )}
     </Notice>
   );
 }
 
 const roomWord = (onBackup) => (onBackup ? 'backup room' : 'first video room');
 
-/** For staff: who fell back without the class. */
-function ApartNotice({ room }) {
+/** Tells someone who fell back without the class, and tells staff who did. */
+function ApartNotice({ apart, room }) {
   const apartIds = useConference((state) => state.apartIds);
-  const names = useClassroom(
-    useShallow(({ people }) => apartIds.flatMap((userId) => people[userId]?.name ?? [])),
+  const mayMoveClass = useCanInClass('runClass');
+  const others = useClassroom(
+    useShallow(({ people, me }) =>
+      apartIds.filter((id) => id !== me?.userId).flatMap((id) => people[id]?.name ?? []),
+    ),
   );
-  if (names.length === 0) return null;
-  const more = names.length > NAMES_LISTED ? ` and ${names.length - NAMES_LISTED} more` : '';
+  const more = others.length > NAMES_LISTED ? ` and ${others.length - NAMES_LISTED} more` : '';
+  const names = others.slice(0, NAMES_LISTED).join(', ') + more;
+  const goBack = { label: 'Return to class', onPress: returnToClass };
+  const moveClass = { label: `Move class ${apart ? 'here' : 'there'}`, onPress: moveClassToThem };
+
+  if (apart) {
+    return (
+      <Notice
+        icon="swap-horizontal"
+        message={`You are in the ${room}${names && ` with ${names}`}`}
+        detail="The rest of the class cannot see or hear you."
+        action={!mayMoveClass && goBack}
+      >
+        {mayMoveClass && <TwoActions main={moveClass} other={goBack} />}
+      </Notice>
+    );
+  }
+  if (others.length === 0) return null;
   return (
     <Notice
       icon="swap-horizontal"
-      message={`${countOf(names.length, 'person is', 'people are')} in the ${room}`}
-      detail={names.slice(0, NAMES_LISTED).join(', ') + more}
-      action={{ label: 'Move class there', onPress: moveClassToThem }}
+      message={`${countOf(others.length, 'person is', 'people are')} in the ${room}`}
+      detail={names}
+      action={moveClass}
     />
   );
 }
@@ -99,21 +128,12 @@ export function VideoNotices() {
   const meeting = useConference((state) => state.meeting);
   const elsewhere = useConference((state) => state.elsewhere);
   const soundBlocked = useConference((state) => state.soundBlocked);
-  const otherRoom = roomWord(!meeting?.classOnBackup);
   useEffect(() => useConference.subscribe(announceClassMove), []);
 
   return (
     <>
       <UnavailableNotice />
-      {meeting?.apart && (
-        <Notice
-          icon="swap-horizontal"
-          message={`You are in the ${otherRoom}`}
-          detail="The rest of the class is not here yet."
-          action={{ label: 'Return to class', onPress: returnToClass }}
-        />
-      )}
-      <ApartNotice room={otherRoom} />
+      <ApartNotice apart={meeting?.apart} room={roomWord(!meeting?.classOnBackup)} />
       {meeting?.sharedWithClass && (
         <Notice message="This room has no meeting link of its own, so the whole class can hear it" />
       )}
@@ -135,3 +155,5 @@ export function VideoNotices() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ other: { minWidth: 112 } });
