@@ -4,7 +4,7 @@ export const QUIET_AFTER_MS = MINUTE;
 export const DOMINANCE = { share: 0.8, afterTalkMs: MINUTE };
 
 /** What a room can need attention for, most pressing first. */
-export const CONCERNS = ['help', 'quiet', 'dominated', 'behind'];
+export const CONCERNS = ['help', 'behind', 'quiet', 'dominated'];
 
 const timeOf = (moment) => new Date(moment).getTime();
 
@@ -32,12 +32,15 @@ export function dominantVoice(members, talk) {
   return group.find((member) => talkMsOf(talk, member) >= DOMINANCE.share * totalMs);
 }
 
-/** A room's CONCERNS. `talk` is null where talk is not measured. */
-export function concernsOf({ room, talk, behind, openedAt }, now) {
-  const couldTalk = talk && discussants(room.members).length >= 2;
+/**
+ * A room's CONCERNS. `talk` is null where talk is not measured. Silence is no concern in a room that
+ * is `answering` an activity.
+ */
+export function concernsOf({ room, talk, behind, answering, openedAt }, now) {
+  const shouldTalk = talk && !answering && discussants(room.members).length >= 2;
   const applies = {
     help: room.help,
-    quiet: couldTalk && quietForMs(talk, openedAt, now) >= QUIET_AFTER_MS,
+    quiet: shouldTalk && quietForMs(talk, openedAt, now) >= QUIET_AFTER_MS,
     dominated: talk && dominantVoice(room.members, talk),
     behind,
   };

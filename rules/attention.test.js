@@ -31,6 +31,12 @@ test('a room turns quiet one minute after its last word, and not while someone s
   assert.deepEqual(concernsOf(situationOf([{ voice: { speaking: true } }, {}]), HOUR), []);
 });
 
+test('during a quiz silence is no concern, and never hides that a room is behind', () => {
+  const silent = situationOf([{}, {}]);
+  assert.deepEqual(concernsOf({ ...silent, answering: true }, HOUR), []);
+  assert.deepEqual(concernsOf({ ...silent, behind: true }, HOUR), ['behind', 'quiet']);
+});
+
 test('a student with nobody to talk to is neither quiet nor dominating', () => {
   const alone = [{ voice: { talkMs: HOUR } }, { guest: true }, { offline: true }];
   assert.deepEqual(concernsOf(situationOf(alone), HOUR), []);

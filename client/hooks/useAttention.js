@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { serverNow } from '@/services/serverClock';
-import { useRoomsBehind } from '@/stores/activities';
+import { useLaunchedInClass, useRoomsBehind } from '@/stores/activities';
 import { useBreakouts } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 import { useTalk } from '@/stores/talk';
@@ -10,6 +10,14 @@ import { SECOND } from '#rules/limits.js';
 
 export const useIsTalkMeasured = () =>
   useClassroom((state) => state.session?.meetingKind === 'managed');
+
+export const useHandsIn = ({ members }) =>
+  useClassroom(({ people }) => members.filter(({ userId }) => people[userId]?.handRaisedAt).length);
+
+const roomsAnswering = (activities) =>
+  activities
+    .filter((activity) => activity.state === 'launched')
+    .flatMap(({ rooms }) => rooms.filter((room) => room.working > 0).map((room) => room.roomId));
 
 // A room turns quiet when nothing happens, so the clock is watched too.
 function subscribe(recheck) {
@@ -21,12 +29,18 @@ function subscribe(recheck) {
   };
 }
 
-function findConcerns(measured, behindIds) {
+function findConcerns({ measured, behindIds, answeringIds }) {
   const { round, rooms } = useBreakouts.getState();
   const all = Object.values(rooms);
   const found = [...new Set([...helpQueue(all), ...all])].map((room) => {
     const talk = measured ? (useTalk.getState().byRoom[room.id] ?? {}) : null;
-    const situation = { room, talk, behind: behindIds.includes(room.id), openedAt: round.openedAt };
+    const situation = {
+      room,
+      talk,
+      behind: behindIds.includes(room.id),
+      answering: answeringIds.includes(room.id),
+      openedAt: round.openedAt,
+    };
     return [room.id, concernsOf(situation, serverNow())[0]];
   });
   return CONCERNS.flatMap((concern) => found.filter((entry) => entry[1] === concern));
@@ -39,8 +53,9 @@ function findConcerns(measured, behindIds) {
 export function useAttention() {
   const measured = useIsTalkMeasured();
   const behindIds = useRoomsBehind();
+  const answeringIds = roomsAnswering(useLaunchedInClass());
   const found = useSyncExternalStore(subscribe, () =>
-    JSON.stringify(findConcerns(measured, behindIds)),
+    JSON.stringify(findConcerns({ measured, behindIds, answeringIds })),
   );
   return useMemo(() => new Map(JSON.parse(found)), [found]);
 }
