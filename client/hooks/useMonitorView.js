@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import { useAttention } from '@/hooks/useAttention';
 import { useSteadyList } from '@/hooks/useSteadyList';
-import { setMonitorView, useBreakouts, useOpenRooms } from '@/stores/breakouts';
+import { setMonitorView, useBreakouts, useOpenRooms, useRoomlessCount } from '@/stores/breakouts';
 import { searchFor } from '@/utils/people';
 
 const OVERVIEW_FROM_ROOMS = 13;
@@ -21,6 +23,9 @@ export function useMonitorView() {
   const allIds = useOpenRooms().map((room) => room.id);
   const concerns = useAttention();
   const [flaggedIds, tidy] = useSteadyList([...concerns.keys()]);
+  // Someone who is left without a room later goes below the cards, which would otherwise shift.
+  const anyRoomless = useRoomlessCount() > 0;
+  const [unassignedLeads, setUnassignedLeads] = useState(anyRoomless);
   const usual = allIds.length >= OVERVIEW_FROM_ROOMS ? 'overview' : 'all';
   const { kind = usual, search = '', roomIds = allIds } = useBreakouts((state) => state.view) ?? {};
 
@@ -28,12 +33,15 @@ export function useMonitorView() {
     kind,
     search,
     concerns,
+    attentionCount: concerns.size + Number(anyRoomless),
+    unassignedLeads: unassignedLeads && !['search', 'one'].includes(kind),
     roomIds: kind === 'attention' ? flaggedIds : roomIds,
     settledCount: kind === 'attention' ? flaggedIds.length - concerns.size : 0,
     hideSettled: tidy,
     find: (text) => setMonitorView({ kind: 'search', search: text, roomIds: findRooms(text) }),
     show(wanted) {
       tidy();
+      setUnassignedLeads(anyRoomless);
       setMonitorView({ kind: wanted });
     },
   };

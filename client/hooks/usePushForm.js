@@ -34,7 +34,6 @@ export function usePushForm(roomIds, onSent) {
   }
 
   return {
-    body,
     sending,
     awaitingFile: Boolean(upload?.picked),
     problem: failed?.version === version ? failed.problem : null,

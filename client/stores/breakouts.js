@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { checkClockAgainst } from '@/services/clockCheck';
+import { closePanel, useClassroom } from '@/stores/classroom';
 import { discardPlan } from '@/stores/roomPlan';
 import { helpQueue } from '#rules/attention.js';
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
@@ -44,8 +45,15 @@ function withUpdate(state, { round, rooms: changed, inMainRoom, hasHadRooms }) {
 
 const set = useBreakouts.setState;
 
-// Whoever opened the rooms, the plan on this device is spent.
-useBreakouts.subscribe(({ round }, before) => round && !before.round && discardPlan());
+const ROUND_PANELS = ['breakouts', 'help'];
+
+useBreakouts.subscribe(({ round }, before) => {
+  // Whoever opened the rooms, the plan on this device is spent.
+  if (round && !before.round) discardPlan();
+  // The class is back, and "Open rooms" must not appear under a finger that was going for Send.
+  const isWatching = ROUND_PANELS.includes(useClassroom.getState().panel?.key);
+  if (!round && before.round && isWatching) closePanel();
+});
 
 export const breakoutsSlice = {
   load: ({ breakouts }) => set((state) => (breakouts ? withUpdate(state, breakouts) : EMPTY)),
@@ -74,6 +82,12 @@ export const useHelpQueue = () =>
 
 export const useUnassigned = () =>
   useBreakouts(useShallow(({ inMainRoom }) => inMainRoom.filter((person) => !person.staff)));
+
+/** How many connected students are in no room. */
+export const useRoomlessCount = () =>
+  useBreakouts(
+    ({ inMainRoom }) => inMainRoom.filter(({ staff, offline }) => !staff && !offline).length,
+  );
 
 export const setMonitorView = (view) => set({ view });
 

@@ -10,7 +10,7 @@ export function ActionBar(props) {
 const useStyles = themed((colors) => ({
   bar: {
     paddingVertical: 6,
-    paddingHorizontal: SPACE.gutter,
+    paddingHorizontal: SPACE.medium,
     borderTopWidth: 1,
     borderTopColor: colors.line,
     backgroundColor: colors.card,

@@ -3,7 +3,15 @@ import { RoundBar } from '@/components/breakouts/RoundBar';
 import { namesOf } from '@/components/breakouts/wording';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { askForHelp, joinRoom, keepRoomsOpen, lookIn, withdrawHelp } from '@/services/breakouts';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import {
+  askForHelp,
+  joinRoom,
+  keepRoomsOpen,
+  lookIn,
+  resolveHelp,
+  withdrawHelp,
+} from '@/services/breakouts';
 import { useRoom, useRound } from '@/stores/breakouts';
 import { useCanInClass, useClassroom } from '@/stores/classroom';
 
@@ -34,7 +42,7 @@ function StudentBanner({ round }) {
       {watchers.length > 0 && (
         <Notice
           icon="eye"
-          message={`${namesOf(watchers)} ${watchers.length > 1 ? 'are' : 'is'} looking in, and can see and hear this room.`}
+          message={`${namesOf(watchers)} ${watchers.length > 1 ? 'are' : 'is'} looking in and listening`}
         />
       )}
     </>
@@ -46,6 +54,11 @@ function staffAction(round, ownRoom, watchedRoom) {
   if (watchedRoom) {
     return { label: 'Stop', 'aria-label': 'Stop looking in', onPress: () => lookIn(null) };
   }
+  // Leaving would put the request back in the queue.
+  if (ownRoom?.help) {
+    const resolved = { label: 'Resolve', 'aria-label': 'Resolve this request', kind: 'main' };
+    return { ...resolved, onPress: () => resolveHelp(ownRoom.id) };
+  }
   const back = { label: 'Main room', 'aria-label': 'Back to the main room' };
   return ownRoom && { ...back, onPress: () => joinRoom(null) };
 }
@@ -53,13 +66,14 @@ function staffAction(round, ownRoom, watchedRoom) {
 function StaffBanner({ round }) {
   const ownRoom = useOwnRoom();
   const watchedRoom = useRoom(useClassroom((state) => state.me?.lookingInRoomId));
+  const narrow = useIsNarrow();
   const action = staffAction(round, ownRoom, watchedRoom);
   const whereabouts = watchedRoom
-    ? { icon: 'eye', place: `Looking in: ${watchedRoom.name}` }
+    ? { icon: 'eye', place: `${watchedRoom.name}: looking in` }
     : { place: ownRoom?.name ?? 'Main room' };
   return (
     <RoundBar round={round} {...whereabouts}>
-      <HelpAlert />
+      <HelpAlert brief={narrow && Boolean(action)} />
       {action && <Button compact kind="quiet" {...action} />}
     </RoundBar>
   );

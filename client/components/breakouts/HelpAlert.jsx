@@ -22,7 +22,7 @@ function useBuzzForNew(rooms) {
 }
 
 /** The head of the help queue, which staff see wherever they are. It opens the whole queue. */
-export function HelpAlert() {
+export function HelpAlert({ brief }) {
   const styles = useStyles();
   const queue = useHelpQueue();
   const waiting = queue.filter((room) => !room.help.takenBy);
@@ -39,24 +39,30 @@ export function HelpAlert() {
       <Announcement text={summary} />
       <Touchable
         aria-label={summary}
-        style={[styles.pill, urgent && styles.urgent]}
+        style={[styles.pill, !brief && styles.worded, urgent && styles.urgent]}
         onPress={() => openPanel('help')}
       >
         <Icon name="help-buoy" color="onFill" />
-        <View style={styles.words}>
-          <Text variant="label" color="onFill" numberOfLines={1}>
-            {others.length > 0 ? countOf(others.length + 1, 'room') : first.name}
+        {brief ? (
+          <Text variant="label" color="onFill">
+            {others.length + 1}
           </Text>
-          <Text variant="caption" color="onFill" numberOfLines={1}>
-            {urgent ? (
-              <>
-                Help · <TimeSince moment={first.help.askedAt} />
-              </>
-            ) : (
-              'Taken'
-            )}
-          </Text>
-        </View>
+        ) : (
+          <View style={styles.words}>
+            <Text variant="label" color="onFill" numberOfLines={1}>
+              {others.length > 0 ? countOf(others.length + 1, 'room') : first.name}
+            </Text>
+            <Text variant="caption" color="onFill" numberOfLines={1}>
+              {urgent ? (
+                <>
+                  Help · <TimeSince moment={first.help.askedAt} />
+                </>
+              ) : (
+                'Taken'
+              )}
+            </Text>
+          </View>
+        )}
       </Touchable>
     </>
   );
@@ -65,7 +71,7 @@ export function HelpAlert() {
 const useStyles = themed((colors) => ({
   pill: {
     minHeight: TARGET,
-    minWidth: 108,
+    minWidth: TARGET,
     maxWidth: '33%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,6 +80,7 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.neutralFill,
   },
+  worded: { minWidth: 108 },
   urgent: { backgroundColor: colors.dangerFill },
   words: { flexShrink: 1 },
 }));

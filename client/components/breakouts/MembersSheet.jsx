@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProgressLine } from '@/components/activities/ProgressLine';
 import { Avatar } from '@/components/Avatar';
 import { Capped } from '@/components/breakouts/Capped';
-import { memberFill } from '@/components/breakouts/RoomTalk';
+import { RoomChat } from '@/components/breakouts/RoomChat';
+import { memberFill } from '@/components/breakouts/TalkBar';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/theme';
 import { useIsTalkMeasured } from '@/hooks/useAttention';
+import { useRoomWork } from '@/hooks/useRoomWork';
 import { moveToRoom, spreadUnassigned } from '@/services/breakouts';
 import { useBreakouts, useRoom, useUnassigned } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
@@ -47,13 +51,25 @@ function Member({ member, room, onMove }) {
   );
 }
 
+function Work({ roomId }) {
+  const work = useRoomWork(roomId);
+  if (!work) return null;
+  const { title, state } = work.activity;
+  return (
+    <Stack gap="tight">
+      <Text variant="label">{state === 'launched' ? title : `${title} (closed)`}</Text>
+      <ProgressLine title={title} counts={work.counts} />
+    </Stack>
+  );
+}
+
 function Destinations({ fromRoomId, onChoose }) {
   const rooms = useBreakouts((state) => state.rooms);
   const places = [
     { id: null, label: 'Main room' },
     ...Object.values(rooms).map(({ id, name, members }) => ({
       id,
-      label: `${name} (${members.length})`,
+      label: `${name} (${members.filter((member) => !member.staff).length})`,
     })),
   ];
   return (
@@ -79,6 +95,7 @@ export function MembersSheet({ roomId, onClose }) {
   const unassigned = useUnassigned();
   const members = room?.members ?? unassigned;
   const [moving, setMoving] = useState(null);
+  const [reading, setReading] = useState(false);
 
   async function move(toRoomId) {
     const moved = await moveToRoom([moving.userId], toRoomId);
@@ -92,6 +109,13 @@ export function MembersSheet({ roomId, onClose }) {
     onClose();
   }
 
+  if (reading) {
+    return (
+      <Sheet title={`${room.name}: chat`} onClose={onClose}>
+        <RoomChat room={room} />
+      </Sheet>
+    );
+  }
   if (moving) {
     return (
       <Sheet title={`Move ${moving.name} to`} onClose={() => setMoving(null)}>
@@ -100,7 +124,21 @@ export function MembersSheet({ roomId, onClose }) {
     );
   }
   return (
-    <Sheet title={room?.name ?? 'Unassigned'} onClose={onClose}>
+    <Sheet
+      title={room?.name ?? 'Unassigned'}
+      onClose={onClose}
+      footer={
+        room && (
+          <Button
+            kind="quiet"
+            icon="chatbubble-outline"
+            label="Read the room’s chat"
+            onPress={() => setReading(true)}
+          />
+        )
+      }
+    >
+      {room && <Work roomId={roomId} />}
       {members.length === 0 && (
         <Text color="muted">
           Nobody is here. Open the people of another room to move someone in.
@@ -127,5 +165,5 @@ export function MembersSheet({ roomId, onClose }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  destination: { minWidth: '31%', maxWidth: '100%' },
+  destination: { minWidth: '31%', maxWidth: '100%', paddingHorizontal: SPACE.tight },
 });

@@ -11,7 +11,7 @@ import { UnassignedCard } from '@/components/breakouts/UnassignedCard';
 import { Button } from '@/components/Button';
 import { CardGrid } from '@/components/CardGrid';
 import { Stack } from '@/components/Stack';
-import { SPACE } from '@/constants/theme';
+import { ROOMY_HEIGHT, SPACE } from '@/constants/theme';
 import { useMonitorView } from '@/hooks/useMonitorView';
 import { countOf } from '@/utils/wording';
 
@@ -27,14 +27,11 @@ const WHEN_EMPTY = {
 export function Monitor({ round }) {
   const view = useMonitorView();
   const [inspected, setInspected] = useState(null);
-  const { kind, concerns, settledCount } = view;
+  const { kind, concerns, settledCount, unassignedLeads } = view;
 
-  // A phone on its side has no height to spare, so there the tools scroll away.
-  const { width, height } = useWindowDimensions();
-  const toolsScroll = height < 500 && width > 1.5 * height;
+  // Where there is no height to spare, the tools scroll away.
+  const toolsScroll = useWindowDimensions().height < ROOMY_HEIGHT && kind !== 'search';
   const tools = <MonitorTools round={round} view={view} />;
-  // Late arrivals only wait when rooms were made by hand. Otherwise the card is rarely needed.
-  const unassignedLeads = round.method === 'manual' && ['all', 'overview'].includes(kind);
   const unassigned = <UnassignedCard keptWhenEmpty={unassignedLeads} onInspect={setInspected} />;
 
   return (
@@ -44,25 +41,24 @@ export function Monitor({ round }) {
         key={kind}
         data={kind === 'overview' ? [] : view.roomIds}
         keyExtractor={(roomId) => roomId}
-        minCardWidth={350}
+        minCardWidth={280}
+        contentContainerStyle={styles.cards}
         initialNumToRender={4}
-        windowSize={7}
+        windowSize={5}
         renderCard={(roomId) => (
           <RoomCard roomId={roomId} concern={concerns.get(roomId)} onInspect={setInspected} />
         )}
         ListHeaderComponent={
           (toolsScroll || unassignedLeads) && (
             <Stack>
-              {toolsScroll && tools}
+              {toolsScroll && <View style={styles.scrollingTools}>{tools}</View>}
               {unassignedLeads && unassigned}
             </Stack>
           )
         }
         ListEmptyComponent={
           kind === 'overview' ? (
-            <View style={styles.overview}>
-              <Overview concerns={concerns} />
-            </View>
+            <Overview concerns={concerns} />
           ) : (
             <BlankSlate {...WHEN_EMPTY[kind]} />
           )
@@ -88,6 +84,7 @@ export function Monitor({ round }) {
 
 const styles = StyleSheet.create({
   monitor: { flex: 1 },
-  tools: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tight },
-  overview: { paddingHorizontal: SPACE.small },
+  tools: { paddingHorizontal: SPACE.small, paddingBottom: SPACE.tight },
+  scrollingTools: { margin: -SPACE.tight, marginTop: -SPACE.small },
+  cards: { paddingHorizontal: SPACE.tight },
 });

@@ -41,7 +41,7 @@ export function MonitorTools({ round, view }) {
     <Row style={styles.tools}>
       <View style={styles.filter}>
         <Chip
-          label={`Needs attention ${view.concerns.size}`}
+          label={`Needs attention\u00a0${view.attentionCount}`}
           selected={filtered}
           style={styles.chip}
           onPress={() => view.show(filtered ? undefined : 'attention')}

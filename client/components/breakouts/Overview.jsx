@@ -1,97 +1,57 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { flagOf } from '@/components/breakouts/flags';
-import { Icon } from '@/components/Icon';
+import { Badge } from '@/components/Badge';
+import { FLAGS } from '@/components/breakouts/flags';
+import { RoomTile } from '@/components/breakouts/RoomTile';
 import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { RADIUS, SHADOW, TARGET } from '@/constants/theme';
-import { showOneRoom } from '@/hooks/useMonitorView';
+import { SPACE, TARGET } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
-import { themed, useColors } from '@/hooks/useTheme';
-import { useIsRoomSelected, useOpenRooms, useRoom } from '@/stores/breakouts';
-import { useClassroom } from '@/stores/classroom';
-import { useRoomTalk } from '@/stores/talk';
+import { useOpenRooms } from '@/stores/breakouts';
 
 const NUMBERED = /^Room (\d+)$/;
-const TILE_WIDTHS = { number: TARGET + 4, name: 110 };
-const FEWEST_NAMED_COLUMNS = 5;
+const TILE_WIDTHS = { roomy: 130, named: 110, numbered: TARGET + 4 };
 
-/** What is going on in a room, as `{ icon, label }`s with the most telling first. */
-function useSigns(room, flag) {
-  const talk = useRoomTalk(room.id);
-  const selected = useIsRoomSelected(room.id);
-  const handRaised = useClassroom(({ people }) =>
-    room.members.some(({ userId }) => people[userId]?.handRaisedAt),
-  );
-  const visited = room.members.some(({ staff, offline }) => staff && !offline);
-  return [
-    flag,
-    selected && { icon: 'checkbox', label: 'Selected' },
-    handRaised && { icon: 'hand-left', label: 'Hand raised' },
-    visited && { icon: 'school', label: 'Staff here' },
-    // Too fleeting to be worth reading out.
-    Object.values(talk).some((voice) => voice.speaking) && { icon: 'mic', color: 'success' },
-  ].filter(Boolean);
+/** The largest tiles with which every room is in sight, or nearly. */
+function tileSizeFor(rooms, width) {
+  const rowsOf = (size) => rooms.length / Math.floor(width / TILE_WIDTHS[size]);
+  const isPhone = width < 5 * TILE_WIDTHS.roomy;
+  if (rowsOf('roomy') <= (isPhone ? 5 : 9)) return 'roomy';
+  const mostlyNumbered = rooms.filter(({ name }) => NUMBERED.test(name)).length >= rooms.length / 2;
+  return mostlyNumbered && rowsOf('named') > 7 ? 'numbered' : 'named';
 }
 
-const RoomTile = memo(function RoomTile({ roomId, concern, named }) {
-  const styles = useStyles();
-  const colors = useColors();
-  const room = useRoom(roomId);
-  const flag = flagOf(room, concern);
-  const signs = useSigns(room, flag);
-  return (
-    <Touchable
-      aria-label={[room.name, ...signs.flatMap((sign) => sign.label ?? [])].join(', ')}
-      style={[styles.tile, flag && { backgroundColor: colors[`${flag.tone}Fill`] }]}
-      onPress={() => showOneRoom(roomId)}
-    >
-      <Text variant="label" color={flag ? 'onFill' : 'berry'} numberOfLines={1}>
-        {named ? room.name : room.name.replace(NUMBERED, '$1')}
-      </Text>
-      <Row style={styles.signs}>
-        {signs.slice(0, named ? undefined : 2).map(({ icon, color = 'brand' }) => (
-          <Icon key={icon} name={icon} size={14} color={flag ? 'onFill' : color} />
-        ))}
-      </Row>
-    </Touchable>
-  );
-});
-
-/** Every room at a glance, small enough for 50 to fit a phone. A tile opens its room's card. */
+/** Every room at a glance, small enough for 50 to fit a phone. */
 export function Overview({ concerns }) {
-  const styles = useStyles();
   const rooms = useOpenRooms();
   const [{ width }, onLayout] = useSize();
-  const named =
-    width >= FEWEST_NAMED_COLUMNS * TILE_WIDTHS.name ||
-    rooms.filter(({ name }) => NUMBERED.test(name)).length < rooms.length / 2;
-  const columns = Math.floor(width / (named ? TILE_WIDTHS.name : TILE_WIDTHS.number));
+  const size = tileSizeFor(rooms, width);
+  const columns = Math.floor(width / TILE_WIDTHS[size]);
   return (
     <View role="group" aria-label="All rooms" style={styles.tiles} onLayout={onLayout}>
       {columns > 0 &&
-        rooms.map(({ id }) => (
+        rooms.map(({ id, name }) => (
           <View key={id} style={[styles.cell, { width: Math.floor(width / columns) }]}>
-            <RoomTile roomId={id} concern={concerns.get(id)} named={named} />
+            <RoomTile
+              roomId={id}
+              concern={concerns.get(id)}
+              title={size === 'numbered' ? name.replace(NUMBERED, '$1') : name}
+              roomy={size === 'roomy'}
+            />
           </View>
         ))}
+      {columns > 0 && size !== 'roomy' && (
+        <Row wrap aria-hidden gap="tight" style={styles.legend}>
+          {Object.values(FLAGS).map((flag) => (
+            <Badge key={flag.label} {...flag} />
+          ))}
+        </Row>
+      )}
     </View>
   );
 }
 
-const useStyles = themed((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 2 },
   cell: { padding: 2 },
-  tile: {
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    borderRadius: RADIUS.badge,
-    backgroundColor: colors.card,
-    ...SHADOW.card,
-  },
-  signs: { height: 16, gap: 2 },
-}));
+  legend: { width: '100%', justifyContent: 'center', paddingTop: SPACE.medium },
+});

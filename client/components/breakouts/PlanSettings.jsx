@@ -26,7 +26,7 @@ export function PlanSettings({ planner, options: { capacity, lastRound } }) {
         value={method}
         onChange={planner.chooseMethod}
       />
-      <Row gap="large" style={styles.numbers}>
+      <Row style={styles.numbers}>
         <Stepper
           label="Rooms"
           noun="rooms"
@@ -62,6 +62,6 @@ export function PlanSettings({ planner, options: { capacity, lastRound } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.large },
+  card: { gap: SPACE.small, padding: SPACE.medium, marginVertical: -SPACE.tight },
   numbers: { maxWidth: 400, alignItems: 'flex-start' },
 });

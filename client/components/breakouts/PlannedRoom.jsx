@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import * as yup from 'yup';
 
 import { Capped } from '@/components/breakouts/Capped';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { FormSheet } from '@/components/FormSheet';
@@ -35,6 +36,7 @@ function RenameSheet({ room, planner, onClose }) {
 export function PlannedRoom({ room, planner }) {
   const [renaming, setRenaming] = useState(false);
   const { selectedIds, select } = planner;
+  const isElsewhere = (id) => room.members.every(({ userId }) => userId !== id);
   const toggle = (userId) =>
     select(
       selectedIds.includes(userId)
@@ -59,18 +61,28 @@ export function PlannedRoom({ room, planner }) {
         <Text variant="secondary" color="muted" style={styles.count}>
           {countOf(room.members.length, 'student')}
         </Text>
+        {selectedIds.some(isElsewhere) && (
+          <Button
+            compact
+            kind="link"
+            label="Move here"
+            aria-label={`Move here: ${room.name}`}
+            onPress={() => planner.moveSelected(room.id)}
+          />
+        )}
       </Row>
       {room.members.length > 0 && (
         <Row wrap style={styles.people}>
           <Capped people={room.members}>
             {({ userId, name }) => (
-              <Chip
-                key={userId}
-                label={name}
-                selected={selectedIds.includes(userId)}
-                style={styles.chip}
-                onPress={() => toggle(userId)}
-              />
+              <View key={userId} style={styles.cell}>
+                <Chip
+                  label={name}
+                  selected={selectedIds.includes(userId)}
+                  style={styles.chip}
+                  onPress={() => toggle(userId)}
+                />
+              </View>
             )}
           </Capped>
         </Row>
@@ -83,14 +95,16 @@ export function PlannedRoom({ room, planner }) {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    gap: SPACE.tight,
-    paddingVertical: SPACE.tight,
-    paddingHorizontal: SPACE.large,
+    gap: 0,
+    marginVertical: -SPACE.tight,
+    paddingVertical: 0,
+    paddingHorizontal: SPACE.medium,
   },
   heading: { minHeight: TARGET },
   name: { flexShrink: 1 },
   count: { flexShrink: 0 },
   // A set width, so that ticking one name does not move the next.
-  chip: { flexBasis: 136, flexGrow: 1, maxWidth: 170, paddingHorizontal: SPACE.small },
-  people: { paddingBottom: SPACE.medium },
+  cell: { width: '50%', padding: 2 },
+  chip: { paddingHorizontal: SPACE.small },
+  people: { gap: 0, marginHorizontal: -2, paddingBottom: SPACE.small },
 });

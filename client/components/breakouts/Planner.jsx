@@ -81,7 +81,8 @@ function Plan({ options }) {
     <View style={styles.fill}>
       <CardGrid
         data={planner.rooms}
-        minCardWidth={350}
+        minCardWidth={280}
+        contentContainerStyle={styles.cards}
         initialNumToRender={4}
         windowSize={5}
         renderCard={(room) => <PlannedRoom room={room} planner={planner} />}
@@ -126,5 +127,6 @@ export function Planner() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  clear: { marginLeft: -SPACE.medium, marginRight: -SPACE.small },
+  cards: { paddingBottom: SPACE.small },
+  clear: { marginLeft: -SPACE.small, marginRight: -SPACE.small },
 });

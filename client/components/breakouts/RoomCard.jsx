@@ -1,12 +1,11 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 
-import { RoomProgress } from '@/components/activities/RoomProgress';
-import { Badge } from '@/components/Badge';
 import { CardLine } from '@/components/breakouts/CardLine';
-import { TimeSince } from '@/components/breakouts/clocks';
-import { flagOf, FLAGS } from '@/components/breakouts/flags';
+import { flagOf } from '@/components/breakouts/flags';
 import { RoomPeople } from '@/components/breakouts/RoomPeople';
-import { RoomTalk } from '@/components/breakouts/RoomTalk';
+import { RoomProgress } from '@/components/breakouts/RoomProgress';
+import { headcountOf } from '@/components/breakouts/wording';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -20,22 +19,8 @@ import { joinRoom, lookIn } from '@/services/breakouts';
 import { setRoomSelected, useIsRoomSelected, useRoom } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 
-function Flag({ room, concern }) {
-  const flag = flagOf(room, concern);
-  if (flag !== FLAGS.help) return flag && <Badge {...flag} />;
-  return (
-    <Badge
-      {...flag}
-      label={
-        <>
-          Help · <TimeSince moment={room.help.askedAt} />
-        </>
-      }
-    />
-  );
-}
-
 function Visiting({ room: { id, name } }) {
+  const styles = useStyles();
   const inside = useClassroom((state) => state.me?.roomId === id);
   const watching = useClassroom((state) => state.me?.lookingInRoomId === id);
   return (
@@ -43,18 +28,18 @@ function Visiting({ room: { id, name } }) {
       <Button
         compact
         kind={watching ? 'confirm' : 'quiet'}
-        icon={watching ? 'eye-off' : 'eye-outline'}
         label={watching ? 'Stop' : 'Look in'}
         aria-label={`${watching ? 'Stop looking in' : 'Look in'} on ${name}`}
         disabled={inside}
+        style={styles.visit}
         onPress={() => lookIn(watching ? null : id)}
       />
       <Button
         compact
         kind={inside ? 'confirm' : 'quiet'}
-        icon={inside ? 'exit' : 'enter-outline'}
         label={inside ? 'Leave' : 'Join'}
         aria-label={`${inside ? 'Leave' : 'Join'} ${name}`}
+        style={styles.visit}
         onPress={() => joinRoom(inside ? null : id)}
       />
     </>
@@ -69,14 +54,14 @@ export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
   const styles = useStyles();
   const room = useRoom(roomId);
   const selected = useIsRoomSelected(roomId);
-  const { name, help, chatLine } = room;
+  const { name, members, help, chatLine } = room;
   return (
     <Card
       role="group"
       aria-label={name}
       style={[styles.card, help && !help.takenBy && styles.calling, selected && styles.selected]}
     >
-      <Row>
+      <Row style={styles.heading}>
         <Touchable
           role="checkbox"
           aria-label={`Select ${name}`}
@@ -85,23 +70,26 @@ export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
           onPress={() => setRoomSelected(roomId, !selected)}
         >
           <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} color="berry" />
-          <Text variant="cardTitle" color="berry" numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
+          <View style={styles.words}>
+            <Text variant="cardTitle" color="berry" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {headcountOf(members)}
+            </Text>
+          </View>
         </Touchable>
-        <Flag room={room} concern={concern} />
+        <Visiting room={room} />
       </Row>
-      <RoomPeople room={room} onPress={() => onInspect({ roomId })} />
-      <RoomTalk room={room} />
+      <RoomPeople room={room} flag={flagOf(room, concern)} onPress={() => onInspect({ roomId })} />
       <CardLine icon="chatbubble-outline" color={chatLine ? 'text' : 'muted'}>
         {chatLine ? `${chatLine.name}: ${chatLine.body}` : 'No chat yet'}
       </CardLine>
-      <RoomReceipt roomId={roomId} />
-      <Row>
+      <Row style={styles.work}>
         <Stack grow>
-          <RoomProgress roomId={roomId} />
+          <RoomReceipt roomId={roomId} />
         </Stack>
-        <Visiting room={room} />
+        <RoomProgress roomId={roomId} />
       </Row>
     </Card>
   );
@@ -109,21 +97,20 @@ export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
 
 const useStyles = themed((colors) => ({
   card: {
-    gap: SPACE.tight,
-    paddingTop: 0,
-    paddingBottom: SPACE.small,
-    paddingHorizontal: SPACE.medium,
+    gap: 2,
+    // Closer together than other cards, as a phone has room for so few.
+    margin: -SPACE.tight,
+    paddingVertical: SPACE.tight,
+    paddingHorizontal: SPACE.small,
     borderWidth: 2,
     borderColor: colors.card,
   },
   calling: { borderColor: colors.danger },
   selected: { borderColor: colors.berry },
-  title: {
-    flex: 1,
-    minHeight: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.small,
-  },
-  name: { flexShrink: 1 },
+  heading: { gap: SPACE.tight, marginRight: -SPACE.tight },
+  title: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flex: 1 },
+  // Wide enough for either of its labels, so that a tap moves nothing.
+  visit: { minWidth: 62, paddingHorizontal: SPACE.tight },
+  work: { minHeight: 22 },
 }));

@@ -1,18 +1,18 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
-import { memberFill } from '@/components/breakouts/RoomTalk';
+import { CardLine } from '@/components/breakouts/CardLine';
+import { TimeSince } from '@/components/breakouts/clocks';
+import { FLAGS } from '@/components/breakouts/flags';
+import { RoomTalk } from '@/components/breakouts/RoomTalk';
 import { headcountOf, namesOf } from '@/components/breakouts/wording';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Row, Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
-import { SPACE, TARGET } from '@/constants/theme';
-import { themed } from '@/hooks/useTheme';
-import { useClassroom } from '@/stores/classroom';
+import { TARGET } from '@/constants/theme';
+import { useHandsIn } from '@/hooks/useAttention';
 import { countOf } from '@/utils/wording';
 
-const FACES = 4;
 const NAMES = 12;
 
 const visitorsOf = ({ members, watchers }) => [
@@ -20,46 +20,55 @@ const visitorsOf = ({ members, watchers }) => [
   ...watchers.map(({ name }) => `${name} is looking in`),
 ];
 
-/** Who is in a room and how many hands are up. It opens the full list. */
-export function RoomPeople({ room, onPress }) {
-  const styles = useStyles();
-  const students = room.members.filter((member) => !member.staff);
-  const hands = useClassroom(
-    ({ people }) => students.filter(({ userId }) => people[userId]?.handRaisedAt).length,
+function Flag({ flag, help }) {
+  if (flag !== FLAGS.help) return <Badge {...flag} />;
+  const waiting = (
+    <>
+      Help · <TimeSince moment={help.askedAt} />
+    </>
   );
-  const headcount = headcountOf(students);
+  return <Badge {...flag} label={waiting} />;
+}
+
+/** Who is in a room, who talks and what they need. It opens the full list. */
+export function RoomPeople({ room, flag, onPress }) {
+  const students = room.members.filter((member) => !member.staff);
+  const hands = useHandsIn(room);
   const visitors = visitorsOf(room).join(', ');
-  const summary = [headcount, hands > 0 && countOf(hands, 'raised hand'), visitors].filter(Boolean);
+  const summary = [
+    headcountOf(students),
+    hands > 0 && countOf(hands, 'raised hand'),
+    visitors,
+    flag?.label,
+  ];
   return (
     <Touchable
-      aria-label={`People in ${room.name}: ${summary.join(', ')}`}
-      style={styles.row}
+      aria-label={`People in ${room.name}: ${summary.filter(Boolean).join(', ')}`}
+      style={styles.lines}
       onPress={onPress}
     >
-      <View style={styles.faces}>
-        {students.slice(0, FACES).map((student) => (
-          <View key={student.userId} style={styles.face}>
-            <Avatar {...student} size={28} fill={memberFill(room.members, student)} />
-          </View>
-        ))}
-      </View>
-      <View style={styles.words}>
-        <Text variant="label" numberOfLines={1}>
-          {headcount}
-        </Text>
-        <Text variant="secondary" color={visitors ? 'brand' : 'muted'} numberOfLines={1}>
-          {visitors || namesOf(students.slice(0, NAMES)) || 'Nobody yet'}
-        </Text>
-      </View>
-      {hands > 0 && <Badge icon="hand-left" tone="brand" label={String(hands)} />}
-      <Icon name="chevron-forward" size={16} color="muted" />
+      <Row gap="tight" style={styles.people}>
+        <Stack grow>
+          {visitors ? (
+            <CardLine icon="school" color="brand">
+              {visitors}
+            </CardLine>
+          ) : (
+            <CardLine icon="people-outline">
+              {namesOf(students.slice(0, NAMES)) || 'Nobody yet'}
+            </CardLine>
+          )}
+        </Stack>
+        {hands > 0 && <Badge icon="hand-left" tone="brand" label={String(hands)} />}
+        {flag && <Flag flag={flag} help={room.help} />}
+        <Icon name="chevron-forward" size={16} color="muted" />
+      </Row>
+      <RoomTalk room={room} />
     </Touchable>
   );
 }
 
-const useStyles = themed((colors) => ({
-  row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
-  faces: { flexDirection: 'row', paddingLeft: SPACE.tight },
-  face: { marginLeft: -6, borderWidth: 2, borderRadius: 16, borderColor: colors.card },
-  words: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  lines: { minHeight: TARGET, justifyContent: 'space-between' },
+  people: { minHeight: 23 },
+});

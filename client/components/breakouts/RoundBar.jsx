@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 
 import { Announcement } from '@/components/breakouts/Announcement';
-import { ClosingAnnouncement, TimeUntil } from '@/components/breakouts/clocks';
+import { ClosingAnnouncement, Countdown, TimeUntil } from '@/components/breakouts/clocks';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themed } from '@/hooks/useTheme';
 
 function Timing({ round: { closesAt, timerEndsAt }, detail }) {
+  const narrow = useIsNarrow();
   if (closesAt) {
     return (
-      <Text role="timer" variant="strong" color="noticeText">
-        Closing in <TimeUntil moment={closesAt} />
+      <Text role="timer" variant={narrow ? 'label' : 'strong'} color="noticeText">
+        Closing in <Countdown closesAt={closesAt} />
       </Text>
     );
   }

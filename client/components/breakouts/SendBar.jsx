@@ -4,12 +4,16 @@ import { StyleSheet } from 'react-native';
 import { ActionBar } from '@/components/breakouts/ActionBar';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { LatestReceipt } from '@/components/pushes/LatestReceipt';
 import { PushComposer } from '@/components/pushes/PushComposer';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { selectRooms, useBreakouts, useOpenRooms } from '@/stores/breakouts';
 import { countOf } from '@/utils/wording';
 
 const CARDS = { kind: 'all', label: 'Cards', icon: 'albums-outline' };
 const OVERVIEW = { kind: 'overview', label: 'Overview', icon: 'apps-outline' };
+
+const QuietButton = (props) => <Button compact kind="quiet" {...props} />;
 
 /** The foot of the monitor. Send is for the ticked rooms, or else for those that are showing. */
 export function SendBar({ view }) {
@@ -18,16 +22,11 @@ export function SendBar({ view }) {
   const [composingTo, setComposingTo] = useState(null);
   const roomIds = [selectedIds, view.roomIds].find((ids) => ids.length > 0) ?? allIds;
   const { kind, ...otherView } = view.kind === 'overview' ? CARDS : OVERVIEW;
+  const ViewSwitch = useIsNarrow() ? IconButton : QuietButton;
   return (
     <ActionBar>
-      <Button
-        compact
-        kind="quiet"
-        style={styles.switch}
-        onPress={() => view.show(kind)}
-        {...otherView}
-      />
-      {selectedIds.length > 0 && (
+      <ViewSwitch style={styles.switch} onPress={() => view.show(kind)} {...otherView} />
+      {selectedIds.length > 0 ? (
         <IconButton
           label="Clear selection"
           icon="close-circle-outline"
@@ -35,6 +34,8 @@ export function SendBar({ view }) {
           style={styles.clear}
           onPress={() => selectRooms([])}
         />
+      ) : (
+        <LatestReceipt />
       )}
       <Button
         compact
@@ -50,6 +51,6 @@ export function SendBar({ view }) {
 
 const styles = StyleSheet.create({
   switch: { marginRight: 'auto' },
-  clear: { marginHorizontal: -8 },
+  clear: { marginHorizontal: -6 },
   send: { flexShrink: 1 },
 });

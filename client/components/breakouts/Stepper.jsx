@@ -1,21 +1,21 @@
-import { StyleSheet } from 'react-native';
-
 import { IconButton } from '@/components/IconButton';
 import { Input, Labelled } from '@/components/Input';
 import { Row } from '@/components/Stack';
+import { RADIUS, TARGET } from '@/constants/theme';
+import { themed } from '@/hooks/useTheme';
 
 /** A number to type, or to tap up and down. `text` is what its box holds, where 0 is left blank. */
 export function Stepper({ label, noun, text, error, min, max, step = 1, placeholder, onChange }) {
+  const styles = useStyles();
   const value = Math.round(Number(text)) || 0;
   const nudge = (by) => onChange(String(Math.min(max, Math.max(min, value + by)) || ''));
   return (
     <Labelled grow label={label} error={error}>
-      <Row gap="tight">
+      <Row style={styles.stepper}>
         <IconButton
           label={`Fewer ${noun}`}
           icon="remove"
           color="berry"
-          fill="well"
           disabled={value <= min}
           onPress={() => nudge(-step)}
         />
@@ -35,7 +35,6 @@ export function Stepper({ label, noun, text, error, min, max, step = 1, placehol
           label={`More ${noun}`}
           icon="add"
           color="berry"
-          fill="well"
           disabled={value >= max}
           onPress={() => nudge(step)}
         />
@@ -44,4 +43,7 @@ export function Stepper({ label, noun, text, error, min, max, step = 1, placehol
   );
 }
 
-const styles = StyleSheet.create({ box: { paddingHorizontal: 0, textAlign: 'center' } });
+const useStyles = themed((colors) => ({
+  stepper: { gap: 0, borderRadius: RADIUS.control, backgroundColor: colors.page },
+  box: { minHeight: TARGET, padding: 0, textAlign: 'center' },
+}));

@@ -30,10 +30,12 @@ export function UnassignedCard({ keptWhenEmpty, onInspect }) {
 const styles = StyleSheet.create({
   card: {
     minHeight: 56,
+    margin: -SPACE.tight,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 0,
-    paddingHorizontal: SPACE.large,
+    paddingLeft: SPACE.medium,
+    paddingRight: 6,
   },
   words: { flex: 1 },
 });

@@ -6,8 +6,8 @@ import {
   breakoutsSlice,
   useBreakouts,
   useHelpQueue,
+  useRoomlessCount,
   useRound,
-  useUnassigned,
 } from '@/stores/breakouts';
 
 const useUntakenCount = () => useHelpQueue().filter((room) => !room.help.takenBy).length;
@@ -23,7 +23,7 @@ export default {
       icon: 'grid',
       capability: 'runClass',
       Component: BreakoutsPanel,
-      useBadge: () => useUntakenCount() + useUnassigned().filter(({ offline }) => !offline).length,
+      useBadge: () => useUntakenCount() + useRoomlessCount(),
       wide: true,
       primary: true,
     },

@@ -9,9 +9,12 @@ const ANNOUNCED_SECONDS = [10, 30, COUNTDOWN_SECONDS];
 
 const useSecondsUntil = (moment) => (new Date(moment) - useServerNow()) / SECOND;
 
-// These two give bare text, so that a tick redraws nothing around it.
+// These give bare text, so that a tick redraws nothing around it.
 export const TimeUntil = ({ moment }) => clockText(Math.floor(useSecondsUntil(moment)));
 export const TimeSince = ({ moment }) => clockText(-useSecondsUntil(moment));
+/** Capped, for the moment between a change to this device's clock and its correction. */
+export const Countdown = ({ closesAt }) =>
+  clockText(Math.min(COUNTDOWN_SECONDS, Math.ceil(useSecondsUntil(closesAt))));
 
 /** Tells a screen reader of the countdown three times, instead of every second. */
 export function ClosingAnnouncement({ closesAt }) {

@@ -8,3 +8,5 @@ export function headcountOf(members) {
   const offline = students.filter((student) => student.offline).length;
   return countOf(students.length, 'student') + (offline > 0 ? `, ${offline} offline` : '');
 }
+
+export const submittedText = ({ submitted, assigned }) => `${submitted} of ${assigned} submitted`;

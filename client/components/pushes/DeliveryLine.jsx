@@ -1,32 +1,22 @@
-import { StyleSheet } from 'react-native';
-
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
+import { CardLine } from '@/components/breakouts/CardLine';
 import { Text } from '@/components/Text';
 import { deliveredText, missingText } from '#rules/pushes.js';
 
-export function StatusLine({ icon, color = 'muted', ...props }) {
-  return (
-    <Row>
-      <Icon name={icon} size={16} color={color} />
-      <Text variant="secondary" color="muted" style={styles.words} {...props} />
-    </Row>
-  );
-}
+export const lookOf = ({ total, delivered }) =>
+  total > 0 && delivered === total
+    ? { icon: 'checkmark-done', color: 'success' }
+    : { icon: 'time-outline', color: 'warning' };
 
 /** "Delivered 4 of 5" and who is missing, or once nobody is, any `summary` of what was sent. */
-export function DeliveryLine({ receipt, summary, ...props }) {
-  const complete = receipt.total > 0 && receipt.delivered === receipt.total;
-  const color = complete ? 'success' : 'warning';
+export function DeliveryLine({ receipt, summary, wraps }) {
+  const { icon, color } = lookOf(receipt);
   const detail = missingText(receipt) ?? summary;
   return (
-    <StatusLine icon={complete ? 'checkmark-done' : 'time-outline'} color={color} {...props}>
+    <CardLine icon={icon} iconColor={color} wraps={wraps}>
       <Text variant="label" color={color}>
         {deliveredText(receipt)}
       </Text>
       {detail && ` · ${detail}`}
-    </StatusLine>
+    </CardLine>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

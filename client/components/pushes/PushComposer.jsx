@@ -12,7 +12,7 @@ import { usePushForm } from '@/hooks/usePushForm';
 import { showToast } from '@/services/feedback';
 import { useOpenRooms } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
-import { claimDraft, setDraftBody } from '@/stores/pushDraft';
+import { claimDraft, setDraftBody, usePushDraft } from '@/stores/pushDraft';
 import { roomsText } from '#rules/pushes.js';
 
 const CONTENTS = [
@@ -22,8 +22,8 @@ const CONTENTS = [
 
 const idsOf = (rooms) => rooms.map((room) => room.id);
 
-function MessageForm({ roomIds, onSent }) {
-  const { body, sending, awaitingFile, problem, submit } = usePushForm(roomIds, onSent);
+function MessageFields() {
+  const body = usePushDraft((draft) => draft.body);
   return (
     <>
       <Input
@@ -35,6 +35,14 @@ function MessageForm({ roomIds, onSent }) {
         onChangeText={setDraftBody}
       />
       <DraftAttachment />
+    </>
+  );
+}
+
+function SendButton({ roomIds, onSent }) {
+  const { sending, awaitingFile, problem, submit } = usePushForm(roomIds, onSent);
+  return (
+    <>
       {problem && <Notice tone="danger" {...problem} />}
       <Button label="Send" icon="send" busy={sending} disabled={awaitingFile} onPress={submit} />
     </>
@@ -56,7 +64,11 @@ export function PushComposer({ roomIds = [], onClose }) {
   }
 
   return (
-    <Sheet title="Send to rooms" onClose={onClose}>
+    <Sheet
+      title="Send to rooms"
+      onClose={onClose}
+      footer={content === 'message' && <SendButton roomIds={idsOf(chosen)} onSent={finish} />}
+    >
       {rooms.length > 0 ? (
         <RoomChips rooms={rooms} chosen={chosen} onChange={(next) => setChosenIds(idsOf(next))} />
       ) : (
@@ -64,7 +76,7 @@ export function PushComposer({ roomIds = [], onClose }) {
       )}
       <ChipChoice label="What to send" options={CONTENTS} value={content} onChange={setContent} />
       {content === 'message' ? (
-        <MessageForm roomIds={idsOf(chosen)} onSent={finish} />
+        <MessageFields />
       ) : (
         <ActivityPicker roomIds={idsOf(chosen)} onLaunched={finish} />
       )}

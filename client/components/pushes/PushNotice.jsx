@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -25,19 +24,16 @@ function showAll() {
 export function PushNotice() {
   const push = useNewestUnseen();
   const others = useUnseenCount() - 1;
-  const message = push && `${push.senderName}: ${shortened(summaryOf(push))}`;
   useEffect(() => {
-    if (!message) return;
-    buzz();
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message, push?.id]);
+    if (push?.id) buzz();
+  }, [push?.id]);
 
   if (!push) return null;
   return (
     <Notice
       key={push.id}
       icon={KIND_ICONS[push.kind]}
-      message={message}
+      message={`${push.senderName}: ${shortened(summaryOf(push))}`}
       detail={others > 0 && `and ${others} more`}
       action={{ label: 'Open', 'aria-label': 'Open broadcasts', onPress: showAll }}
     >

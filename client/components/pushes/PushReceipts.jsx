@@ -59,7 +59,7 @@ export function PushReceipts({ push }) {
       <Text variant="secondary" color="muted">
         To {roomsText(push.rooms)}
       </Text>
-      <DeliveryLine receipt={combineReceipts(push.rooms)} />
+      <DeliveryLine wraps receipt={combineReceipts(push.rooms)} />
       <Button
         compact
         kind="link"

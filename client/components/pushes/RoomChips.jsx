@@ -5,14 +5,21 @@ import { Chip } from '@/components/Chip';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themed } from '@/hooks/useTheme';
 import { roomsText } from '#rules/pushes.js';
 
-const ROW_HEIGHT = TARGET + SPACE.small;
+const ROW_HEIGHT = TARGET + SPACE.tight;
 
 /** About a fifth of the screen. The half row shows that there are more. */
 const heightOn = ({ height }) =>
   (Math.max(1, Math.floor(height / 5 / ROW_HEIGHT)) + 0.5) * ROW_HEIGHT;
+
+function columnsFor(rooms, narrow) {
+  const longest = Math.max(...rooms.map(({ name }) => name.length));
+  if (longest > 'Room 50'.length) return 2;
+  return narrow ? 3 : 4;
+}
 
 function choiceText(rooms, chosen) {
   if (chosen.length === 0) return 'Choose rooms';
@@ -25,6 +32,7 @@ function choiceText(rooms, chosen) {
 export function RoomChips({ rooms, chosen, onChange }) {
   const styles = useStyles();
   const maxHeight = heightOn(useWindowDimensions());
+  const width = `${100 / columnsFor(rooms, useIsNarrow())}%`;
   const toggle = (room) =>
     onChange(chosen.includes(room) ? chosen.filter((other) => other !== room) : [...chosen, room]);
   return (
@@ -43,8 +51,13 @@ export function RoomChips({ rooms, chosen, onChange }) {
         contentContainerStyle={styles.cells}
       >
         {rooms.map((room) => (
-          <View key={room.id} style={styles.cell}>
-            <Chip label={room.name} selected={chosen.includes(room)} onPress={() => toggle(room)} />
+          <View key={room.id} style={[styles.cell, { width }]}>
+            <Chip
+              label={room.name}
+              selected={chosen.includes(room)}
+              style={styles.chip}
+              onPress={() => toggle(room)}
+            />
           </View>
         ))}
       </ScrollView>
@@ -56,5 +69,6 @@ const useStyles = themed((colors) => ({
   choice: { flex: 1 },
   well: { borderRadius: RADIUS.header, backgroundColor: colors.well },
   cells: { flexDirection: 'row', flexWrap: 'wrap', padding: 2 },
-  cell: { width: '33.33%', paddingVertical: SPACE.tight, paddingHorizontal: 2 },
+  cell: { padding: 2 },
+  chip: { gap: 2, paddingHorizontal: SPACE.tight },
 }));

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { submittedText } from '@/components/breakouts/wording';
+import { Meter } from '@/components/Meter';
+import { Text } from '@/components/Text';
+import { useRoomWork } from '@/hooks/useRoomWork';
+
+/** How far those now in this room are with its activity. */
+export function RoomProgress({ roomId }) {
+  const work = useRoomWork(roomId);
+  if (!work) return null;
+  const { activity, counts, share } = work;
+  const unfinished = activity.state === 'launched' ? 'berry' : 'muted';
+  const color = counts.submitted === counts.assigned ? 'success' : unfinished;
+  return (
+    <View>
+      <Text variant="caption" color={color} numberOfLines={1}>
+        {submittedText(counts)}
+      </Text>
+      <Meter label={`Answered in ${activity.title}`} value={share} max={1} color={color} />
+    </View>
+  );
+}
