@@ -1,10 +1,9 @@
+import { compareNames } from '#rules/names.js';
 import { can } from '#rules/permissions.js';
 
 import { userIdsOf } from '../classroom/seats.js';
 
-// The database's own order depends on its locale, and may put "Émile" after "Zoe".
-const names = new Intl.Collator('en', { numeric: true });
-export const byName = (a, b) => names.compare(a.name, b.name);
+export const byName = (a, b) => compareNames(a.name, b.name);
 
 /** Keeps the rows of the students listed in $2, and gives each its `place` in that list. */
 export const JOIN_STUDENTS = `join (

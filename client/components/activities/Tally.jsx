@@ -42,4 +42,4 @@ export function Tally({ tally }) {
   ));
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({ label: { flex: 1, minWidth: 0 } });

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { BlankSlate } from '@/components/BlankSlate';
 import { Card } from '@/components/Card';
 import { CardGrid } from '@/components/CardGrid';
 import { Notice } from '@/components/Notice';
 import { AttendanceCard } from '@/components/records/AttendanceCard';
 import { AttendanceChart } from '@/components/records/AttendanceChart';
-import { NoStudents } from '@/components/records/NoStudents';
+import { NoRecords, NoStudents } from '@/components/records/NoRecords';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -55,7 +54,7 @@ export function AttendanceReport({ report }) {
   const pullToRefresh = usePullToRefresh();
   if (report.session.state === 'scheduled') {
     return (
-      <BlankSlate
+      <NoRecords
         icon="time-outline"
         title="This class has not started"
         detail="Attendance is taken automatically once it does."

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { GradeTable } from '@/components/records/GradeTable';
-import { NoStudents } from '@/components/records/NoStudents';
+import { NoStudents } from '@/components/records/NoRecords';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';

@@ -79,4 +79,4 @@ export function OwnGrades({ gradebook: { activities, sessions, students } }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flex: 1, minWidth: 0 } });
