@@ -18,13 +18,19 @@ export class Subscriber extends Link {
   #current = new Map();
   #needKeyframes = [];
   #joined = false;
+  #isUp = false;
   #busy = false;
   #awaitingAnswer = false;
   #staleTries = 0;
 
   constructor(peer, room) {
     super(peer, room, randomUUID());
-    this.attach({ up: () => this.#askForKeyframes([...this.#current.values()]) });
+    this.attach({
+      up: () => {
+        this.#isUp = true;
+        this.#askForKeyframes([...this.#current.values()]);
+      },
+    });
   }
 
   receive(feeds) {
@@ -51,6 +57,8 @@ export class Subscriber extends Link {
   }
 
   #askForKeyframes(feeds) {
+    // One sent too soon is lost, and makes its sender ignore the request that matters.
+    if (!this.#isUp) return;
     for (const feed of feeds) if (feed.source !== 'mic') this.peer.hub.requestKeyframe(feed.id);
   }
 
