@@ -42,9 +42,9 @@ export const chatSchema = aboutSession({
 export const isInClass = (session, seat) =>
   seat?.status === 'admitted' && session?.state === 'live';
 
-/** A person's own lock, set or lifted by staff, wins over the lock on the whole class. */
+/** A person's own lock, set or lifted by staff, wins over the class's. A turn to speak lifts both. */
 export const isMicLocked = (session, person) =>
-  !isStaff(person.role) && (person.micLock ?? session.micsLocked);
+  !isStaff(person.role) && !person.calledOnAt && (person.micLock ?? session.micsLocked);
 
 export const isCameraLocked = (person) => !isStaff(person.role) && Boolean(person.cameraLocked);
 

@@ -14,11 +14,12 @@ export const callOn = (userId) => command(CLASS_EVENTS.callOn, { userId });
 export const takePodium = () => command(CLASS_EVENTS.takePodium);
 
 export const admit = (userId) => command(CLASS_EVENTS.admit, { userIds: [userId] });
-export const deny = (userId) => command(CLASS_EVENTS.deny, { userIds: [userId] });
+export const deny = (...userIds) => command(CLASS_EVENTS.deny, { userIds });
 export const admitMembers = () => command(CLASS_EVENTS.admitMembers);
 export const setAutoAdmit = (on) => command(CLASS_EVENTS.autoAdmit, { on });
 
 export const moderate = (userId, change) => command(CLASS_EVENTS.moderate, { userId, ...change });
+export const endTurn = (userId) => moderate(userId, { mute: true });
 export const lockMics = (locked) => command(CLASS_EVENTS.lockMics, { locked });
 export const muteStudents = () =>
   sendToClass(CLASS_EVENTS.muteStudents).then(() => showToast('All students muted'), showFailure);

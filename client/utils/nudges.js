@@ -50,10 +50,12 @@ export const isDealtWith = ({ panel }, { lobby, people }) =>
   (panel === 'lobby' && !Object.values(lobby).some(isWaiting)) ||
   (panel === 'people' && !Object.values(people).some(hasHandUp));
 
-function forStaff({ lobby, people }, before) {
+function forStaff({ lobby, people, me }, before) {
   const knocked = newcomers(lobby, before.lobby, isWaiting);
   if (knocked) return { icon: 'enter', message: `${knocked} asked to join`, panel: 'lobby' };
-  const raised = newcomers(people, before.people, hasHandUp);
+  // The monitor counts the hands in other rooms.
+  const isUpHere = (person) => hasHandUp(person) && person.roomId === me.roomId;
+  const raised = newcomers(people, before.people, isUpHere);
   return raised
     ? { icon: 'hand-right', message: `${raised} raised a hand`, panel: 'people' }
     : null;

@@ -4,7 +4,7 @@ import { RATES } from '#rules/limits.js';
 
 import { event } from '../core/operations.js';
 import { staffEvent } from './lobby.js';
-import { announceSeats, userIdsOf } from './seats.js';
+import { announceSeats, END_TURN, userIdsOf } from './seats.js';
 
 export const handEvents = [
   event(CLASS_EVENTS.raiseHand, {
@@ -39,14 +39,14 @@ export const handEvents = [
     },
   ),
 
-  // Lifts the student's lock and features their tile, in place of the last one called on in their
-  // room. Unmuting stays their own choice.
+  // Gives the student their room's turn to speak. Their own lock goes for good, and the class's for
+  // as long as the turn lasts. Unmuting stays their own choice.
   staffEvent(CLASS_EVENTS.callOn, { userId: id() }, async (tx, services, session, { userId }) => {
     const replaced = await tx.rows(
       `with called as (
-         update seats set hand_raised_at = null, called_on_at = $3, mic_lock = false
+         update seats set hand_raised_at = null, called_on_at = $3, mic_lock = nullif(mic_lock, true)
          where session_id = $1 and user_id = $2 and status = 'admitted' returning room_id)
-       update seats set called_on_at = null from called
+       update seats set ${END_TURN} from called
        where session_id = $1 and user_id <> $2 and called_on_at is not null
          and seats.room_id is not distinct from called.room_id
        returning user_id`,

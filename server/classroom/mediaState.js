@@ -7,6 +7,12 @@ import { event } from '../core/operations.js';
 import { refuseIfStaff, staffEvent } from './lobby.js';
 import { announceSeats, lockLiveSession, userIdsOf } from './seats.js';
 
+const lockSeat = (tx, sessionId, userId) =>
+  tx.row('select * from seats where session_id = $1 and user_id = $2 for no key update', [
+    sessionId,
+    userId,
+  ]);
+
 function refuseIfLocked(session, person, { micOn, cameraOn, screenOn }) {
   if (person.status !== 'admitted') throw forbidden('You are not in this class.');
   if (micOn && isMicLocked(session, person)) {
@@ -23,10 +29,7 @@ function refuseIfLocked(session, person, { micOn, cameraOn, screenOn }) {
 async function setOwnMedia(tx, services, actor, wanted) {
   const { sessionId, userId, role } = actor;
   const session = await lockLiveSession(tx, sessionId, { shared: true });
-  const seat = await tx.row(
-    'select * from seats where session_id = $1 and user_id = $2 for no key update',
-    [sessionId, userId],
-  );
+  const seat = await lockSeat(tx, sessionId, userId);
   refuseIfLocked(session, { ...seat, role }, wanted);
   try {
     await tx.row(
@@ -50,6 +53,11 @@ function tellSwitchedOff(tx, { io }, sessionId, userIds, source) {
 }
 
 async function muteStudents(tx, services, session) {
+  const hadTurn = await tx.rows(
+    `update seats set called_on_at = null
+     where session_id = $1 and called_on_at is not null returning user_id`,
+    [session.id],
+  );
   const muted = await tx.rows(
     `update seats set mic_on = false
      where session_id = $1 and mic_on and not exists (
@@ -58,7 +66,7 @@ async function muteStudents(tx, services, session) {
      returning user_id`,
     [session.id, session.courseId],
   );
-  announceSeats(tx, services, session.id, userIdsOf(muted));
+  announceSeats(tx, services, session.id, userIdsOf([...muted, ...hadTurn]));
   tellSwitchedOff(tx, services, session.id, userIdsOf(muted), 'mic');
 }
 
@@ -68,6 +76,8 @@ async function moderate(tx, services, session, input) {
   if (micLocked || cameraLocked) {
     await refuseIfStaff(tx, session.courseId, [userId], 'Staff can be muted, but not locked.');
   }
+  const before = await lockSeat(tx, session.id, userId);
+  if (!before) return;
   await tx.row(
     `update seats set mic_lock = coalesce($6, mic_lock), camera_locked = coalesce($7, camera_locked),
        mic_on = mic_on and not $3, camera_on = camera_on and not $4,
@@ -84,7 +94,10 @@ async function moderate(tx, services, session, input) {
     ],
   );
   announceSeats(tx, services, session.id, [userId]);
-  const source = (mute && 'mic') || (stopCamera && 'camera') || (stopScreen && 'screen');
+  const source =
+    (mute && before.micOn && 'mic') ||
+    (stopCamera && before.cameraOn && 'camera') ||
+    (stopScreen && before.screenOn && 'screen');
   if (source) tellSwitchedOff(tx, services, session.id, [userId], source);
 }
 

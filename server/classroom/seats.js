@@ -25,6 +25,10 @@ export async function lockLiveSession(tx, sessionId, options) {
   return session;
 }
 
+/** SQL assignments that end a seat's turn to speak. Under a lock, its microphone goes off too. */
+export const END_TURN = `called_on_at = null, mic_on = mic_on and (called_on_at is null
+  or not coalesce(mic_lock, (select mics_locked from sessions where id = seats.session_id)))`;
+
 export const userIdsOf = (rows) => rows.map((row) => row.userId);
 
 /**
@@ -43,7 +47,7 @@ export async function movePeople(tx, services, sessionId, moves) {
     `with moved as (
        update seats
        set room_id = move.room_id, looking_in_room_id = null, screen_on = false,
-         hand_raised_at = null, called_on_at = null
+         hand_raised_at = null, ${END_TURN}
        from unnest($2::uuid[], $3::uuid[]) as move (user_id, room_id)
        where session_id = $1 and seats.user_id = move.user_id and status = 'admitted'
          and seats.room_id is distinct from move.room_id

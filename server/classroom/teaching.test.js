@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { MINUTE, RATES, SECOND } from '#rules/limits.js';
 
+import { openRooms } from '../../simulation/breakouts.js';
 import { serveForTests } from '../../testing/server.js';
 import { eventually, heardBy } from '../../testing/waiting.js';
 
@@ -128,6 +129,38 @@ test('one student at a time is called on, until the next is or they are muted', 
   assert.deepEqual(await calledOn(), ['Student 2']);
   await instructor.send(CLASS_EVENTS.moderate, { userId: students[1].id, mute: true });
   assert.deepEqual(await calledOn(), []);
+});
+
+const TURN_ENDINGS = {
+  'the next is called on': (staff, _, next) => staff.send(CLASS_EVENTS.callOn, { userId: next.id }),
+  'they are muted': (staff, { id }) =>
+    staff.send(CLASS_EVENTS.moderate, { userId: id, mute: true }),
+  'everyone is muted': (staff) => staff.send(CLASS_EVENTS.muteStudents),
+  'they change rooms': (staff, student, next) => openRooms(staff, [[student], [next]]),
+};
+
+for (const [ending, endTurn] of Object.entries(TURN_ENDINGS)) {
+  test(`the class's lock holds a called-on student again once ${ending}`, async () => {
+    const { instructor, students } = await school.openClass({ students: 2 });
+    const unmute = () => students[0].send(CLASS_EVENTS.setMedia, { micOn: true });
+    await instructor.send(CLASS_EVENTS.lockMics, { locked: true });
+    await instructor.send(CLASS_EVENTS.callOn, { userId: students[0].id });
+    await unmute();
+    await endTurn(instructor, ...students);
+    assert.equal((await students[0].snapshot()).me.micOn, undefined);
+    await assert.rejects(unmute(), /locked your microphone/);
+  });
+}
+
+test('without a lock on the class, a student talks on after their turn, free of their own lock', async () => {
+  const { instructor, students } = await school.openClass({ students: 2 });
+  const [first, second] = students;
+  await instructor.send(CLASS_EVENTS.moderate, { userId: first.id, micLocked: true });
+  await instructor.send(CLASS_EVENTS.callOn, { userId: first.id });
+  await first.send(CLASS_EVENTS.setMedia, { micOn: true });
+  await instructor.send(CLASS_EVENTS.callOn, { userId: second.id });
+  const { me } = await first.snapshot();
+  assert.deepEqual([me.micOn, me.micLock], [true, undefined]);
 });
 
 test('muting all students tells only those whose microphone was on', async () => {

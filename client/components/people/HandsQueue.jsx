@@ -2,47 +2,85 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { ListHeading } from '@/components/people/PanelList';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
-import { callOn, lowerAllHands, lowerHand } from '@/services/classCommands';
+import { callOn, endTurn, lowerAllHands, lowerHand } from '@/services/classCommands';
 import { useRoom } from '@/stores/breakouts';
+import { useClassroom } from '@/stores/classroom';
 import { handsQueue } from '#rules/classroom.js';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_TAP = 25;
 
-function RaisedHand({ person: { userId, name, roomId }, place, manageable }) {
+function QueueLine({ person: { name, roomId }, mark, manageable, children, ...props }) {
   const styles = useStyles();
   const room = useRoom(roomId);
   return (
-    <Row role="listitem" gap="tight" style={styles.hand}>
-      <Text variant="cardTitle" color="noticeText" centered style={styles.place}>
-        {place}
-      </Text>
-      <Text variant="strong" numberOfLines={2} style={styles.name}>
-        {manageable && room ? `${name} · ${room.name}` : name}
-      </Text>
-      {manageable && (
-        <>
-          <Button
-            compact
-            label="Call on"
-            aria-label={`Call on ${name}`}
-            onPress={() => callOn(userId)}
-          />
-          <Button
-            compact
-            kind="link"
-            label="Lower"
-            aria-label={`Lower ${name}’s hand`}
-            onPress={() => lowerHand(userId)}
-          />
-        </>
-      )}
+    <Row gap="tight" style={styles.line} {...props}>
+      <View style={styles.mark}>{mark}</View>
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        {manageable && room && (
+          <Text variant="secondary" color="noticeText" numberOfLines={1}>
+            {room.name}
+          </Text>
+        )}
+      </View>
+      {manageable && children}
     </Row>
+  );
+}
+
+function RaisedHand({ person, place, manageable }) {
+  const { userId, name } = person;
+  const mark = (
+    <Text variant="cardTitle" color="noticeText">
+      {place}
+    </Text>
+  );
+  return (
+    <QueueLine role="listitem" {...{ person, mark, manageable }}>
+      <Button
+        compact
+        label="Call on"
+        aria-label={`Call on ${name}`}
+        onPress={() => callOn(userId)}
+      />
+      <Button
+        compact
+        kind="link"
+        label="Lower"
+        aria-label={`Lower ${name}’s hand`}
+        onPress={() => lowerHand(userId)}
+      />
+    </QueueLine>
+  );
+}
+
+/** Whoever has the turn to speak in one's own room. */
+export function CalledOn({ people, manageable }) {
+  const roomId = useClassroom(({ me }) => me?.roomId);
+  const person = people.find((each) => each.calledOnAt && each.roomId === roomId);
+  if (!person) return null;
+  return (
+    <View>
+      <ListHeading title="Called on" />
+      <QueueLine mark={<Icon name="megaphone" color="noticeText" />} {...{ person, manageable }}>
+        <Button
+          compact
+          kind="quiet"
+          label="End turn"
+          aria-label={`End turn of ${person.name}`}
+          onPress={() => endTurn(person.userId)}
+        />
+      </QueueLine>
+    </View>
   );
 }
 
@@ -73,15 +111,14 @@ export function HandsQueue({ people, manageable }) {
 }
 
 const useStyles = themed((colors) => ({
-  hand: {
+  line: {
     minHeight: TARGET,
-    paddingVertical: SPACE.tight,
-    paddingLeft: SPACE.tight,
+    padding: SPACE.tight,
     borderRadius: RADIUS.header,
     borderLeftWidth: 4,
     borderLeftColor: colors.title,
     backgroundColor: colors.notice,
   },
-  place: { minWidth: 24 },
-  name: { flex: 1 },
+  mark: { minWidth: 24, alignItems: 'center' },
+  words: { flex: 1 },
 }));

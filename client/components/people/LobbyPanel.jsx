@@ -4,12 +4,13 @@ import { ListHeading, PanelList } from '@/components/people/PanelList';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
-import { admitMembers, setAutoAdmit } from '@/services/classCommands';
+import { admitMembers, deny, setAutoAdmit } from '@/services/classCommands';
 import { useClassroom, useLobbyQueue } from '@/stores/classroom';
 
 export function LobbyPanel() {
   const autoAdmit = useClassroom((state) => state.session?.autoAdmit);
   const [waiting, denied] = [useLobbyQueue('waiting'), useLobbyQueue('denied')];
+  const outsiderIds = waiting.filter(({ member }) => !member).map(({ userId }) => userId);
   return (
     <PanelList
       data={[...waiting, ...denied]}
@@ -30,7 +31,16 @@ export function LobbyPanel() {
               onPress={admitMembers}
             />
           </Stack>
-          <ListHeading title="Waiting" count={waiting.length} />
+          <ListHeading title="Waiting" count={waiting.length}>
+            {outsiderIds.length > 1 && (
+              <Button
+                compact
+                kind="link"
+                label="Deny all non-members"
+                onPress={() => deny(...outsiderIds)}
+              />
+            )}
+          </ListHeading>
           {waiting.length === 0 && <Text color="muted">Nobody is waiting.</Text>}
         </>
       }

@@ -8,7 +8,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { SPACE } from '@/constants/theme';
-import { callOn, lowerHand, moderate, putOut } from '@/services/classCommands';
+import { callOn, endTurn, lowerHand, moderate, putOut } from '@/services/classCommands';
 import { openPanel, useClassroom, useIsLinked } from '@/stores/classroom';
 import { isCameraLocked, isMicLocked } from '#rules/classroom.js';
 import { isStaff } from '#rules/permissions.js';
@@ -37,7 +37,7 @@ function Locks({ person }) {
 
 /** What staff can do about one person. They can switch things off, and never on. */
 export function Moderation({ person }) {
-  const { userId, guest, micOn, cameraOn, screenOn, handRaisedAt } = person;
+  const { userId, guest, micOn, cameraOn, screenOn, handRaisedAt, calledOnAt } = person;
   const linked = useIsLinked();
   const student = !isStaff(person.role);
   const hasMedia = !linked && !guest;
@@ -61,7 +61,12 @@ export function Moderation({ person }) {
       <Row wrap>
         {student && !guest && (
           <>
-            <Action kind="main" icon="megaphone" label="Call on" onPress={() => callOn(userId)} />
+            <Action
+              kind="main"
+              icon="megaphone"
+              label={calledOnAt ? 'End turn' : 'Call on'}
+              onPress={() => (calledOnAt ? endTurn : callOn)(userId)}
+            />
             <Action
               icon="arrow-down"
               label="Lower hand"

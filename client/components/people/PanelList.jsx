@@ -23,7 +23,7 @@ export function ListHeading({ title, count, children }) {
   return (
     <Row style={styles.heading}>
       <Text role="heading" aria-level={3} variant="label" color="muted">
-        {title} · {count}
+        {count === undefined ? title : `${title} · ${count}`}
       </Text>
       {children}
     </Row>

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Input } from '@/components/Input';
-import { HandsQueue } from '@/components/people/HandsQueue';
+import { CalledOn, HandsQueue } from '@/components/people/HandsQueue';
 import { Moderation } from '@/components/people/Moderation';
 import { ListHeading, PanelList } from '@/components/people/PanelList';
 import { PersonRow } from '@/components/people/PersonRow';
@@ -59,6 +59,9 @@ export function PeoplePanel({ params }) {
         renderItem={({ item }) => <PersonRow person={item} manageable={manageable} />}
         ListHeaderComponent={
           <>
+            {search === '' && <HandsQueue people={people} manageable={manageable} />}
+            {search === '' && <CalledOn people={people} manageable={manageable} />}
+            <ListHeading title={search ? 'Found' : 'In class'} count={found.length} />
             {(people.length >= SEARCH_FROM || search !== '') && (
               <Input
                 hideLabel
@@ -70,8 +73,6 @@ export function PeoplePanel({ params }) {
                 onChangeText={setSearch}
               />
             )}
-            {search === '' && <HandsQueue people={people} manageable={manageable} />}
-            <ListHeading title={search ? 'Found' : 'In class'} count={found.length} />
           </>
         }
         ListEmptyComponent={<Text color="muted">Nobody in the class has that name.</Text>}

@@ -14,7 +14,7 @@ export function PersonLine({ person: { userId, name }, detail, children }) {
           {name}
         </Text>
         {Boolean(detail) && (
-          <Text variant="secondary" color="muted">
+          <Text variant="secondary" color="muted" numberOfLines={2}>
             {detail}
           </Text>
         )}
