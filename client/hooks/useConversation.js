@@ -8,7 +8,7 @@ import { useAccount } from '@/stores/account';
 import { addOlderPage, markRead, useChat, useRoomChat } from '@/stores/chat';
 import { useClassroom } from '@/stores/classroom';
 
-/** The live chat of one's own room, newest first. While this is mounted, it counts as read. */
+/** The live chat of one's own room, oldest first. While this is mounted, it counts as read. */
 export function useConversation() {
   const sessionId = useClassroom((state) => state.session?.id);
   const roomId = useClassroom((state) => state.me?.roomId);
@@ -19,7 +19,7 @@ export function useConversation() {
 
   return {
     roomId,
-    newestFirst: useMemo(() => [...messages, ...outbox].reverse(), [messages, outbox]),
+    messages: useMemo(() => [...messages, ...outbox], [messages, outbox]),
     hasOlder,
     loadingOlder,
     loadOlder: () =>

@@ -27,10 +27,11 @@ function NotSent({ message }) {
   );
 }
 
-/** One message, stored or still in the outbox. One that `follows` its sender's last has no name. */
-export const Bubble = memo(function Bubble({ message, follows }) {
+/** One message, stored or still in the outbox. Only the first of a sender's run has their name. */
+export const Bubble = memo(function Bubble({ message, previous }) {
   const styles = useStyles();
   const { userId, name, role, body, sentAt, failure } = message;
+  const follows = previous?.userId === userId;
   const own = useAccount((account) => !sentAt || account.user?.id === userId);
   return (
     <Stack gap="tight" style={[styles.line, own && styles.ownLine, !follows && styles.firstOfRun]}>
@@ -57,6 +58,14 @@ export const Bubble = memo(function Bubble({ message, follows }) {
     </Stack>
   );
 });
+
+export const keyOfMessage = ({ id, clientId }) => String(id ?? clientId);
+
+export function Bubbles({ messages }) {
+  return messages.map((message, index) => (
+    <Bubble key={keyOfMessage(message)} message={message} previous={messages[index - 1]} />
+  ));
+}
 
 const useStyles = themed((colors) => ({
   line: { alignItems: 'flex-start', paddingTop: SPACE.tight },

@@ -1,14 +1,15 @@
-import { useEffect, useRef } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BlankSlate } from '@/components/BlankSlate';
-import { Bubble } from '@/components/chat/Bubble';
 import { ChatComposer } from '@/components/chat/ChatComposer';
-import { EarlierButton } from '@/components/chat/EarlierButton';
-import { SPACE } from '@/constants/theme';
+import { MessageList } from '@/components/chat/MessageList';
+import { Text } from '@/components/Text';
 import { useConversation } from '@/hooks/useConversation';
+import { useSize } from '@/hooks/useSize';
 import { themed } from '@/hooks/useTheme';
 import { useRoom, useRound } from '@/stores/breakouts';
+
+const ROOM_FOR_PICTURE = 280;
 
 function useAudience(roomId) {
   const room = useRoom(roomId);
@@ -16,30 +17,23 @@ function useAudience(roomId) {
   return room?.name ?? (roomsAreOpen ? 'the main room' : 'everyone');
 }
 
-function Messages({ newestFirst, hasOlder, loadingOlder, loadOlder }) {
+function NoMessages({ audience }) {
   const styles = useStyles();
-  const list = useRef(null);
-  const [newest] = newestFirst;
-  useEffect(() => {
-    if (!newest.sentAt) list.current.scrollToOffset({ offset: 0 });
-  }, [newest]);
+  const [{ height }, onLayout] = useSize();
   return (
-    <FlatList
-      inverted
-      ref={list}
-      role="log"
-      aria-label="Messages"
-      tabIndex={0}
-      data={newestFirst}
-      initialNumToRender={20}
-      keyExtractor={({ id, clientId }) => String(id ?? clientId)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.messages}
-      renderItem={({ item, index }) => (
-        <Bubble message={item} follows={newestFirst[index + 1]?.userId === item.userId} />
+    <View style={styles.blank} onLayout={onLayout}>
+      {height >= ROOM_FOR_PICTURE ? (
+        <BlankSlate
+          icon="chatbubbles-outline"
+          title="No messages yet"
+          detail={`What you write here goes to ${audience}, and is kept with the class.`}
+        />
+      ) : (
+        <Text color="muted" centered>
+          No messages yet
+        </Text>
       )}
-      ListFooterComponent={hasOlder && <EarlierButton busy={loadingOlder} onPress={loadOlder} />}
-    />
+    </View>
   );
 }
 
@@ -50,16 +44,10 @@ export function ChatPanel() {
   return (
     <>
       <View style={styles.ground}>
-        {conversation.newestFirst.length > 0 ? (
-          <Messages {...conversation} />
+        {conversation.messages.length > 0 ? (
+          <MessageList key={conversation.roomId} {...conversation} />
         ) : (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>
-            <BlankSlate
-              icon="chatbubbles-outline"
-              title="No messages yet"
-              detail={`What you write here goes to ${audience}, and is kept with the class.`}
-            />
-          </ScrollView>
+          <NoMessages audience={audience} />
         )}
       </View>
       <ChatComposer audience={audience} />
@@ -69,6 +57,5 @@ export function ChatPanel() {
 
 const useStyles = themed((colors) => ({
   ground: { flex: 1, backgroundColor: colors.well },
-  messages: { paddingVertical: SPACE.small, paddingHorizontal: SPACE.medium },
-  blank: { flexGrow: 1, justifyContent: 'center' },
+  blank: { flex: 1, overflow: 'hidden', justifyContent: 'center' },
 }));

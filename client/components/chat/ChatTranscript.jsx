@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Bubble } from '@/components/chat/Bubble';
+import { Bubbles } from '@/components/chat/Bubble';
 import { EarlierButton } from '@/components/chat/EarlierButton';
 import { Fetched } from '@/components/Fetched';
 import { Text } from '@/components/Text';
@@ -25,13 +25,7 @@ export function ChatTranscript({ sessionId, roomId }) {
                 onPress={() => query.fetchNextPage()}
               />
             )}
-            {messages.map((message, index) => (
-              <Bubble
-                key={message.id}
-                message={message}
-                follows={messages[index - 1]?.userId === message.userId}
-              />
-            ))}
+            <Bubbles messages={messages} />
           </View>
         )
       }
