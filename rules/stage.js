@@ -36,14 +36,23 @@ function arrangeGrid(seating, area, podium, wantedPage) {
   const perPage = tilesPerPage(seats);
   const pages = Math.max(1, Math.ceil(count / perPage));
   const page = Math.max(0, Math.min(wantedPage, pages - 1));
-  const grid = { area, heading, count, page, pages };
+  const seated = withCalledOnInView(seating, perPage);
+  const grid = {
+    area,
+    heading,
+    count,
+    page,
+    pages,
+    perPage,
+    userIds: seated.map(({ userId }) => userId),
+  };
   if (count === 0) return { grid, tiles: [] };
 
   const shape = podium
     ? { narrowest: count > FEW_STUDENTS ? 1 : 1.15, tallest: tallestBeside(podium) }
     : { narrowest: 0.75, centered: true };
   const rects = packTiles(seats, Math.min(count, perPage), shape);
-  const tiles = withCalledOnInView(seating, perPage)
+  const tiles = seated
     .slice(page * perPage, (page + 1) * perPage)
     .map((person, index) => tileOf(person, 'grid', rects[index]));
   return { grid, tiles };
@@ -51,11 +60,12 @@ function arrangeGrid(seating, area, podium, wantedPage) {
 
 /**
  * Lays one room out on a stage of `size`. `room` is
- * `{ people, podiumUserId, viewerId, inBreakout, linked }`. The answer has:
+ * `{ people, podiumUserId, viewerId, inBreakout, linked, enlarged }`, where `enlarged` gives a shared
+ * screen the whole stage. The answer has:
  * - `tiles`: `{ userId, source, place, x, y, width, height }`, later ones on top;
  * - `podium`: `{ area, shows }`, where it shows a camera, a screen or the platform, or is vacant;
  * - `stripLabel`: the rectangle for the strip's name;
- * - `grid`: `{ area, heading, count, page, pages }`.
+ * - `grid`: `{ area, heading, count, page, pages, perPage, userIds }`, the ids in seating order.
  * A part that this room or size does not have is null.
  */
 export function arrangeStage(room, size, page = 0) {
@@ -64,6 +74,10 @@ export function arrangeStage(room, size, page = 0) {
   const seating = seatPeople(room);
   const { shows, calledOn } = seating;
   if (!shows) return { ...BARE_STAGE, ...arrangeGrid(seating, stage, null, page) };
+  if (shows === 'screen' && room.enlarged) {
+    const tiles = [tileOf(seating.presenter, 'podium', stage, shows)];
+    return { ...BARE_STAGE, tiles, podium: { area: stage, shows } };
+  }
 
   const areas = divideStage(stage, emphasisOf(seating), seating.strip.length);
   // With no grid to be seen in, a called-on student comes up to the front.

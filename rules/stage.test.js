@@ -165,6 +165,14 @@ test('a shared screen fills the podium, with the camera inset on top', () => {
   });
 });
 
+test('an enlarged screen has the stage to itself, until its share ends', () => {
+  const room = { staff: 2, students: 30, enlarged: true };
+  const { tiles } = arrangeStage(roomOf({ ...room, marks: { 0: { screenOn: true } } }), PHONE);
+  assert.equal(tiles.length, 1);
+  assert.ok(surface(tiles[0]) > 0.9 * surface(PHONE));
+  assert.deepEqual(idsAt('strip', arrangeStage(roomOf(room), PHONE)), ['1', '2']);
+});
+
 test('students find their own tile first', () => {
   const layout = arrangeStage(roomOf({ students: 300, viewerId: '250' }), PHONE);
   assert.deepEqual(idsAt('grid', layout).slice(0, 2), ['250', '1']);

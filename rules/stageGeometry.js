@@ -108,8 +108,9 @@ export function divideFront(front, count) {
   const beside = cutLeft(front, front.width - GAP - clamp(front.width / 4, 104, 280));
   const under = cutTop(front, front.height - stripHeightUnder(front, count));
   const choices = front.width >= 1.9 * front.height ? [beside, under] : [under, beside];
+  const halves = cutLeft(front, front.width / 2);
 
-  for (const [podium, band] of choices) {
+  for (const [podium, band] of [...choices, halves]) {
     const [stripLabel, seats] = cutTop(band, STRIP_LABEL_HEIGHT, 0);
     const narrowest = count > 2 ? 0.7 : 1.2;
     const strip = packTiles(seats, count, { narrowest, tallest: tallestBeside(podium) });
@@ -133,6 +134,6 @@ export const cutGridHeading = (grid) => cutTop(grid, GRID_HEADING_HEIGHT, 0);
 export function tilesPerPage({ width, height }) {
   const tileWidth = Math.max(92, Math.sqrt((width * height * 1.25) / MOST_TILES_PER_PAGE) - 12);
   const columns = Math.min(howManyFit(width, tileWidth), MOST_TILES_PER_PAGE);
-  const rows = howManyFit(height, Math.max(72, shareOf(width, columns) / 1.5));
+  const rows = howManyFit(height, Math.max(64, shareOf(width, columns) / 1.5));
   return columns * Math.min(rows, Math.floor(MOST_TILES_PER_PAGE / columns));
 }

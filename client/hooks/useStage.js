@@ -12,15 +12,28 @@ export function useStage(size) {
   const podiumUserId = useClassroom(({ session }) => session?.podiumUserId);
   const linked = useIsLinked();
   const [turned, setTurned] = useState({ roomId, page: 0 });
+  const [enlarged, setEnlarged] = useState(false);
   const page = turned.roomId === roomId ? turned.page : 0;
 
-  return useMemo(() => {
+  const stage = useMemo(() => {
     const present = Object.values(people).filter((person) => (person.roomId ?? null) === roomId);
-    const room = { people: present, podiumUserId, viewerId, linked, inBreakout: roomId !== null };
+    const room = {
+      people: present,
+      podiumUserId,
+      viewerId,
+      linked,
+      enlarged,
+      inBreakout: roomId !== null,
+    };
     return {
       ...arrangeStage(room, size, page),
       handPlaces: new Map(handsQueue(present).map(({ person, place }) => [person.userId, place])),
       turnTo: (next) => setTurned({ roomId, page: next }),
+      enlarged,
+      setEnlarged,
     };
-  }, [people, roomId, viewerId, podiumUserId, linked, size, page]);
+  }, [people, roomId, viewerId, podiumUserId, linked, enlarged, size, page]);
+
+  if (enlarged && stage.podium?.shows !== 'screen') setEnlarged(false);
+  return stage;
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MeetingLayer } from '@/components/conference/MeetingLayer';
+import { IconButton } from '@/components/IconButton';
 import { placed } from '@/components/stage/placed';
 import { StageCaption } from '@/components/stage/StageCaption';
 import { StudentGrid } from '@/components/stage/StudentGrid';
@@ -15,7 +16,7 @@ import { useAccount } from '@/stores/account';
 
 const CORNER = { x: 0, y: 0 };
 
-function Room({ tiles, podium, stripLabel, grid, handPlaces, turnTo }) {
+function Room({ tiles, podium, stripLabel, grid, handPlaces, turnTo, enlarged, setEnlarged }) {
   const tilesAt = (place, origin = CORNER) =>
     tiles
       .filter((tile) => tile.place === place)
@@ -35,6 +36,17 @@ function Room({ tiles, podium, stripLabel, grid, handPlaces, turnTo }) {
           {podium.shows === 'vacant' && <VacantPodium area={podium.area} />}
           {tilesAt('podium')}
           {tilesAt('inset')}
+          {podium.shows === 'screen' && (
+            <View style={[placed(podium.area), styles.overScreen]}>
+              <IconButton
+                label={enlarged ? 'Show the class again' : 'Enlarge the shared screen'}
+                icon={enlarged ? 'contract' : 'expand'}
+                color="onFill"
+                fill="veil"
+                onPress={() => setEnlarged(!enlarged)}
+              />
+            </View>
+          )}
         </View>
       )}
       {stripLabel && (
@@ -87,6 +99,7 @@ export function Stage({ inside, preview, style }) {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'box-none' },
+  overScreen: { alignItems: 'flex-end', padding: 6, pointerEvents: 'box-none' },
   stripLabel: { justifyContent: 'center' },
   ownName: { bottom: 10, left: 10, maxWidth: '90%' },
 });

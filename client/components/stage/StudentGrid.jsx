@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { EmptyPlace } from '@/components/stage/EmptyPlace';
 import { placed } from '@/components/stage/placed';
 import { StageCaption } from '@/components/stage/StageCaption';
+import { UnseenSpeaker } from '@/components/stage/UnseenSpeaker';
 import { useSwipe } from '@/hooks/useSwipe';
 import { shareClassLink } from '@/services/classLink';
 import { openPanel, useClassroom, useWaitingCount } from '@/stores/classroom';
@@ -62,7 +63,11 @@ export function StudentGrid({ grid, turnTo, children }) {
     >
       {heading && (
         <View style={[styles.heading, { height: top }]}>
-          <StageCaption style={styles.title}>Students</StageCaption>
+          <View style={styles.title}>
+            <UnseenSpeaker {...{ grid, turnTo }}>
+              <StageCaption>Students</StageCaption>
+            </UnseenSpeaker>
+          </View>
           {pages > 1 && <Pager {...{ page, pages, turn }} />}
         </View>
       )}

@@ -6,6 +6,7 @@ import { openPanel, useCanInClass, useClassroom, useIsLinked } from '@/stores/cl
 import { useIsSpeaking } from '@/stores/talk';
 import { standingText } from '@/utils/standing';
 
+const TINY_BELOW = 84;
 const EDGES = { large: 10, small: 4, tiny: 2 };
 const ROLE_FILLS = { instructor: 'berryFill', ta: 'brandFill' };
 const VOICES = {
@@ -24,27 +25,37 @@ function useVoice({ userId, micOn }) {
 
 function scaleOf({ width, height }) {
   if (width >= 280 && height >= 150) return 'large';
-  return width < 84 ? 'tiny' : 'small';
+  return width < TINY_BELOW ? 'tiny' : 'small';
 }
 
-/** The top left corner gives the role, or on a tiny tile the voice, to leave the name its line. */
-function cornerTag(person, voice, rect) {
+function roleTag(person, place, { width }) {
   const { role } = person;
-  if (scaleOf(rect) === 'tiny' && voice) return VOICES[voice];
   if (role === 'student') return null;
-  const fill = ROLE_FILLS[role] ?? 'neutralFill';
-  const wordFits = role !== 'instructor' || rect.width >= 150;
-  return wordFits ? { fill, text: standingText(person) } : { fill, icon: 'school' };
+  const [fill, text] = [ROLE_FILLS[role] ?? 'neutralFill', standingText(person)];
+  if (place === 'podium') {
+    return { fill, icon: 'easel', text: width >= 280 ? `Podium · ${text}` : 'Podium' };
+  }
+  if (role === 'instructor' && width < 130) return { fill, icon: 'school' };
+  return !role && width < TINY_BELOW ? { fill, icon: 'person-outline' } : { fill, text };
 }
 
-function PersonTile({ person, source, handPlace, rect }) {
+function turnTag({ calledOnAt }, handPlace) {
+  if (!handPlace && !calledOnAt) return null;
+  const icon = handPlace ? 'hand-right' : 'megaphone';
+  return { fill: 'action', color: 'onAction', icon, text: handPlace };
+}
+
+function PersonTile({ person, place, source, handPlace, rect }) {
   const { userId, name, calledOnAt } = person;
   const own = useClassroom(({ me }) => me?.userId === userId);
   const manageable = useCanInClass('runClass') && !own;
   const voice = useVoice(person);
   const scale = scaleOf(rect);
   const [large, edge] = [scale === 'large', EDGES[scale]];
-  const corner = source === 'camera' && cornerTag(person, voice, rect);
+  const role = source === 'camera' && roleTag(person, place, rect);
+  const turn = turnTag(person, handPlace);
+  // A tiny tile needs its whole bottom line for the name.
+  const [left, right] = scale === 'tiny' ? [VOICES[voice], turn ?? role] : [role, turn];
 
   const shortName = own ? 'You' : name.split(' ')[0];
   const fullName = source === 'screen' ? `${name}’s screen` : `${name}${own ? ' (you)' : ''}`;
@@ -63,17 +74,8 @@ function PersonTile({ person, source, handPlace, rect }) {
       ring={voice === 'speaking' ? 'speaking' : calledOnAt && 'featured'}
       onPress={manageable ? () => openPanel('people', { userId }) : undefined}
     >
-      {corner && <TileTag large={large} style={{ top: edge, left: edge }} {...corner} />}
-      {(handPlace || calledOnAt) && (
-        <TileTag
-          large={large}
-          fill="action"
-          color="onAction"
-          icon={handPlace ? 'hand-right' : 'megaphone'}
-          text={handPlace}
-          style={{ top: edge, right: edge }}
-        />
-      )}
+      {left && <TileTag large={large} style={{ top: edge, left: edge }} {...left} />}
+      {right && <TileTag large={large} style={{ top: edge, right: edge }} {...right} />}
       <TileTag
         large={large}
         text={rect.width < (own ? 200 : 110) ? shortName : fullName}
@@ -85,7 +87,11 @@ function PersonTile({ person, source, handPlace, rect }) {
 }
 
 /** Its props are all plain values, so a change to one person redraws one tile. */
-export const Tile = memo(function Tile({ userId, source, handPlace, x, y, width, height }) {
+export const Tile = memo(function Tile({ userId, place, source, handPlace, x, y, width, height }) {
   const person = useClassroom((state) => state.people[userId]);
-  return person && <PersonTile {...{ person, source, handPlace }} rect={{ x, y, width, height }} />;
+  return (
+    person && (
+      <PersonTile {...{ person, place, source, handPlace }} rect={{ x, y, width, height }} />
+    )
+  );
 });

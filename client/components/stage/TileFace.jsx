@@ -7,6 +7,29 @@ import { Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { useHasVideo } from '@/stores/conference';
+import { personFill } from '@/utils/people';
+
+const HALO_FROM = 150;
+const HALO_RINGS = [1.36, 1.76];
+
+/** On a large tile, rings of the person's colour keep the avatar from looking lost. */
+function Portrait({ userId, name, side }) {
+  const styles = useStyles();
+  const size = Math.round(Math.min(side * 0.44, 168));
+  const circle = (width) => ({
+    width,
+    height: width,
+    borderRadius: width / 2,
+    backgroundColor: personFill(userId),
+  });
+  return (
+    <>
+      {side >= HALO_FROM &&
+        HALO_RINGS.map((scale) => <View key={scale} style={[styles.halo, circle(size * scale)]} />)}
+      <Avatar {...{ userId, name, size }} />
+    </>
+  );
+}
 
 /** A window onto the video beneath it, or an avatar while there is none. */
 export function TileFace({ userId, name, source, rect, ring, children, ...props }) {
@@ -23,11 +46,18 @@ export function TileFace({ userId, name, source, rect, ring, children, ...props 
       {...props}
     >
       {!hasVideo && (
-        <View style={[styles.cover, styles.ground, corners, side < 110 && styles.aboveName]}>
+        <View
+          style={[
+            styles.cover,
+            styles.ground,
+            corners,
+            side < 110 && rect.width > 84 && styles.aboveName,
+          ]}
+        >
           {source === 'screen' ? (
             <Icon name="desktop-outline" size={side / 4} color="onFillMuted" />
           ) : (
-            <Avatar userId={userId} name={name} size={Math.round(Math.min(side * 0.44, 168))} />
+            <Portrait {...{ userId, name, side }} />
           )}
         </View>
       )}
@@ -40,6 +70,7 @@ export function TileFace({ userId, name, source, rect, ring, children, ...props 
 const useStyles = themed((colors) => ({
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   ground: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tile },
+  halo: { position: 'absolute', opacity: 0.14 },
   aboveName: { paddingBottom: 14 },
   speaking: { borderWidth: 3, borderColor: colors.speaking },
   plain: { borderWidth: 1, borderColor: colors.glass },

@@ -9,7 +9,15 @@ import { useColors } from '@/hooks/useTheme';
 export function TileTag({ icon, text, fill = 'veil', color = 'onFill', iconColor, large, style }) {
   const colors = useColors();
   return (
-    <View style={[styles.tag, large && styles.large, { backgroundColor: colors[fill] }, style]}>
+    <View
+      style={[
+        styles.tag,
+        !text && styles.round,
+        large && styles.large,
+        { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
       {icon && <Icon name={icon} size={large ? 16 : 12} color={iconColor ?? color} />}
       {text && (
         <Text
@@ -36,6 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     borderRadius: RADIUS.badge,
   },
+  round: { paddingHorizontal: 3 },
   large: { minHeight: 26, gap: 6, paddingHorizontal: 10 },
   text: { flexShrink: 1 },
 });
