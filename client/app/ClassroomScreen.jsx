@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/Backdrop';
 import { ARRANGEMENTS, sceneOf } from '@/components/classroom/arrangements';
@@ -17,6 +17,7 @@ import { useClassVisit } from '@/hooks/useClassVisit';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { themed } from '@/hooks/useTheme';
 import { standingIn, useClassroom } from '@/stores/classroom';
+import { viewedRoomId } from '#rules/classroom.js';
 import { can } from '#rules/permissions.js';
 
 const openPanelIn = (state) =>
@@ -30,8 +31,12 @@ export function ClassroomScreen({ route }) {
   const session = useClassroom((state) => state.session);
   const panel = useClassroom(openPanelIn);
   const typing = useKeyboardShown();
+  const visiting = useClassroom(({ me }) => Boolean(me && viewedRoomId(me)));
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const scene = sceneOf(phase);
-  const layout = ARRANGEMENTS[scene](useWindowDimensions(), panel);
+  const window = { width, height: height - top - bottom };
+  const layout = ARRANGEMENTS[scene](window, { panel, typing, visiting });
   const [inside, onDoorstep] = [scene === 'inClass', scene === 'onDoorstep'];
   const visit = { phase, session, onLeave: leave };
   // The control bar runs under the screen's edge, and keeps its own buttons clear of it.
@@ -44,9 +49,9 @@ export function ClassroomScreen({ route }) {
         <View style={[styles.fill, !inside && styles.around]}>
           <View style={[styles.fill, !inside && styles.card, layout.frame]}>
             <View style={styles.fill}>
-              {inside && <ClassHeader {...visit} />}
+              {inside && !layout.squeezed && <ClassHeader {...visit} />}
               {onDoorstep && <DoorstepHeader {...visit} />}
-              {(inside || onDoorstep) && <ClassBanners inside={inside} />}
+              {(inside || onDoorstep) && <ClassBanners inside={inside} style={layout.banners} />}
               <View style={[styles.fill, layout.body]}>
                 <Stage inside={inside} preview={onDoorstep} style={layout.stage} />
                 {inside && panel && (

@@ -21,9 +21,15 @@ import pushes from '@/components/pushes/classFeature';
  * - `wide`: it takes most of the screen, on the page colour, beside or below a small stage.
  */
 const CLASS_FEATURES = [people, chat, conference, breakouts, pushes, activities];
+/** A narrow control bar moves the last of these under "More" first. */
+const IN_BUTTON_ORDER = [people, chat, activities, breakouts, pushes, conference];
 
-const gather = (part) => CLASS_FEATURES.flatMap((feature) => feature[part] ?? []);
+const gather = (part, features = CLASS_FEATURES) =>
+  features.flatMap((feature) => feature[part] ?? []);
 
 export const CLASS_SLICES = gather('slice');
 export const CLASS_BANNERS = gather('Banner');
-export const CLASS_PANELS = gather('panels').map((panel) => ({ capability: 'watch', ...panel }));
+export const CLASS_PANELS = gather('panels', IN_BUTTON_ORDER).map((panel) => ({
+  capability: 'watch',
+  ...panel,
+}));

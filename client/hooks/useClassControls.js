@@ -46,7 +46,8 @@ export function useClassControls() {
     if (!offered || !can(capability, { ...standing, verified: true })) return null;
     const on = key === openKey;
     const press = on ? closePanel : () => openPanel(key);
-    return { ...panel, badge, on, disabled: !can(capability, standing), press };
+    const disabled = !can(capability, standing);
+    return { ...panel, badge: disabled ? 0 : badge, on, disabled, press };
   });
 
   return [

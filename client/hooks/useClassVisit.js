@@ -6,13 +6,22 @@ import { CLASS_SLICES } from '@/config/classFeatures';
 import { attendClass } from '@/services/classSync';
 import { askToConfirm } from '@/services/feedback';
 import { closePanel, phaseOf, useClassroom } from '@/stores/classroom';
+import { isStaff } from '#rules/permissions.js';
 
-const LEAVING = {
-  title: 'Leave the class?',
-  message: 'It goes on without you. You can come back until it ends.',
-  confirmLabel: 'Leave class',
-  cancelLabel: 'Stay',
-};
+function askToLeave({ me, people }) {
+  const hasColleague = Object.values(people).some(
+    ({ userId, role }) => isStaff(role) && userId !== me.userId,
+  );
+  return askToConfirm({
+    title: 'Leave the class?',
+    message:
+      isStaff(me.role) && !hasColleague
+        ? 'It stays open with no staff in it. To finish it for everyone, use End class.'
+        : 'It goes on without you. You can come back until it ends.',
+    confirmLabel: 'Leave class',
+    cancelLabel: 'Stay',
+  });
+}
 
 /** Attends a class for as long as its screen is mounted. */
 export function useClassVisit(sessionId) {
@@ -22,7 +31,7 @@ export function useClassVisit(sessionId) {
 
   const leave = useCallback(async () => {
     const state = useClassroom.getState();
-    if (phaseOf(state) === 'inside' && !(await askToConfirm(LEAVING))) return;
+    if (phaseOf(state) === 'inside' && !(await askToLeave(state))) return;
     navigation.dispatch(
       state.role && phaseOf(state) !== 'removed'
         ? StackActions.popTo('Course', { courseId: state.session.courseId })

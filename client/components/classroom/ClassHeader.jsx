@@ -9,21 +9,22 @@ import { useNudge } from '@/hooks/useNudge';
 import { useServerNow } from '@/hooks/useServerNow';
 import { themed } from '@/hooks/useTheme';
 import { shareClassLink } from '@/services/classLink';
-import { useRoom } from '@/stores/breakouts';
-import { openPanel, useClassroom } from '@/stores/classroom';
+import { useRoom, useRound } from '@/stores/breakouts';
+import { openPanel, useCanInClass, useClassroom } from '@/stores/classroom';
 import { clockText, countOf } from '@/utils/wording';
 import { SECOND } from '#rules/limits.js';
 
 function Whereabouts({ wentLiveAt }) {
   const now = useServerNow();
   const room = useRoom(useClassroom(({ me }) => me?.roomId));
+  const place = useRound() && (room?.name ?? 'Main room');
   const headCount = useClassroom(
-    ({ people, me }) => Object.values(people).filter(({ roomId }) => roomId === me.roomId).length,
+    ({ people, me }) => Object.values(people).filter(({ roomId }) => roomId === me?.roomId).length,
   );
   const running = clockText((now - new Date(wentLiveAt)) / SECOND);
   return (
     <Text variant="caption" color="onFillMuted" numberOfLines={1}>
-      {room?.name ?? 'Main room'} · {countOf(headCount, 'person', 'people')} · {running}
+      {place ?? 'Live'} · {countOf(headCount, 'person', 'people')} · {running}
     </Text>
   );
 }
@@ -49,7 +50,7 @@ function Nudge({ besideTitle }) {
   return (
     <View
       role="status"
-      style={[styles.nudgeSlot, besideTitle ? styles.besideTitle : nudge && styles.overTitle]}
+      style={[styles.nudgeSlot, besideTitle && styles.besideTitle, nudge && styles.overTitle]}
     >
       {nudge && (
         <Touchable
@@ -71,6 +72,7 @@ export function ClassHeader({ session, onLeave }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const wide = width >= WIDTHS.twoColumns;
+  const mayInvite = useCanInClass('runClass');
   return (
     <Row style={styles.header}>
       <Row grow>
@@ -80,12 +82,14 @@ export function ClassHeader({ session, onLeave }) {
           </Text>
           <Whereabouts wentLiveAt={session.wentLiveAt} />
         </View>
-        <HeaderButton
-          icon="link"
-          name="Share class link"
-          label={wide && 'Class link'}
-          onPress={() => shareClassLink(session)}
-        />
+        {mayInvite && (
+          <HeaderButton
+            icon="link"
+            name="Share class link"
+            label={wide && 'Class link'}
+            onPress={() => shareClassLink(session)}
+          />
+        )}
         <Nudge besideTitle={wide} />
       </Row>
       <HeaderButton icon={wide && 'exit-outline'} label="Leave" onPress={onLeave} />

@@ -87,7 +87,7 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.badge,
     backgroundColor: colors.action,
   },
-  corner: { position: 'absolute', top: -4, right: -2 },
+  corner: { position: 'absolute', top: -7, right: -5 },
   inMenu: {
     minHeight: 48,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DeviceCheck } from '@/components/conference/DeviceCheck';
@@ -9,13 +9,15 @@ import { Text } from '@/components/Text';
 import { SESSIONS } from '@/config/endpoints/sessions';
 import { SPACE } from '@/constants/theme';
 import { useChange } from '@/hooks/useResource';
+import { useColors } from '@/hooks/useTheme';
 import { api } from '@/services/api';
+import { useAccount } from '@/stores/account';
 import { enterClass, useCanInClass, useClassroom } from '@/stores/classroom';
 import { whenText } from '@/utils/wording';
 
 const WORDS = {
   door: ['Ready to join?', 'Nobody sees or hears you until you enter.'],
-  waiting: ['Waiting to be let in', 'Staff can see that you are here.'],
+  waiting: ['Waiting to be let in', 'Staff can see that you are here. The class opens by itself.'],
   early: ['The class has not started', 'Stay here to keep your place in the lobby.'],
   earlyStaff: ['The class has not started', 'Students wait in the lobby until you start it.'],
 };
@@ -25,7 +27,7 @@ export function DoorstepHeader({ session, onLeave }) {
     <Row style={styles.header}>
       <IconButton label="Back" icon="arrow-back" color="title" onPress={onLeave} />
       <Stack gap="tight" grow>
-        <Text role="heading" variant="section" color="title" numberOfLines={1}>
+        <Text role="heading" variant="dialog" color="title" numberOfLines={2}>
           {session.courseTitle}
         </Text>
         <Text variant="secondary" color="muted">
@@ -40,19 +42,33 @@ export function DoorstepHeader({ session, onLeave }) {
 export function Doorstep({ phase, session }) {
   const mayStart = useCanInClass('runClass') && phase === 'early';
   const entering = useClassroom((state) => state.pastDoor);
+  const verified = useAccount((account) => account.user?.verified);
+  const colors = useColors();
   const start = useChange(() => api.post(SESSIONS.start(session.id), {}));
   const [title, detail] = WORDS[mayStart ? 'earlyStaff' : phase];
   return (
     <Stack grow>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Stack gap="tight" role="status">
-          <Text variant="dialog" color="berry">
-            {title}
-          </Text>
+          <Row>
+            {phase !== 'door' && !mayStart && (
+              <ActivityIndicator aria-hidden color={colors.title} />
+            )}
+            <Text variant="dialog" color="berry" style={styles.title}>
+              {title}
+            </Text>
+          </Row>
           <Text color="muted">{detail}</Text>
         </Stack>
         {mayStart && <EarlyArrivals />}
-        <DeviceCheck />
+        {verified ? (
+          <DeviceCheck />
+        ) : (
+          <Text color="muted">
+            As a guest you can watch and listen. Verify your e-mail address to speak, chat and raise
+            your hand.
+          </Text>
+        )}
       </ScrollView>
       {phase === 'door' && <Button label="Enter class" busy={entering} onPress={enterClass} />}
       {mayStart && (
@@ -64,5 +80,6 @@ export function Doorstep({ phase, session }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.small },
-  content: { gap: SPACE.large },
+  title: { flexShrink: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.large },
 });

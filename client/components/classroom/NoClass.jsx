@@ -32,11 +32,12 @@ const ENDINGS = {
 export function NoClass({ phase, session, onLeave }) {
   const navigation = useNavigation();
   const inCourse = useClassroom((state) => Boolean(state.role)) && phase !== 'removed';
+  const holdUp = useClassroom((state) => state.failure?.message);
   const hasRecord = phase === 'ended' && inCourse;
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {phase === 'loading' ? (
-        <Spinner caption="Connecting to the class…" />
+        <Spinner caption={holdUp ?? 'Connecting to the class…'} />
       ) : (
         <Stack role="alert">
           <BlankSlate detail={session?.courseTitle} {...ENDINGS[phase]} />

@@ -9,12 +9,22 @@ import { useFocusOnMount } from '@/hooks/useFocusOnMount';
 import { themed } from '@/hooks/useTheme';
 import { closePanel, useClassroom } from '@/stores/classroom';
 
+// Keys pressed in a sheet that the panel has opened pass through here too, and are the sheet's.
+function closeOnEscape({ nativeEvent: { key, isComposing }, currentTarget, target }) {
+  if (key === 'Escape' && !isComposing && currentTarget.contains(target)) closePanel();
+}
+
 export function PanelFrame({ panel: { title, icon, wide, Component }, style }) {
   const styles = useStyles();
   const heading = useFocusOnMount();
   const params = useClassroom((state) => state.panel?.params);
   return (
-    <View role="region" aria-label={title} style={[styles.frame, wide && styles.wide, style]}>
+    <View
+      role="region"
+      aria-label={title}
+      onKeyDownCapture={closeOnEscape}
+      style={[styles.frame, wide && styles.wide, style]}
+    >
       <Row style={styles.header}>
         <Icon name={icon} size={22} color="title" />
         <Text

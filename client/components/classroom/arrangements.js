@@ -4,33 +4,56 @@ const FILL = { flex: 1 };
 const ROW = { flexDirection: 'row' };
 const PREVIEW = { overflow: 'hidden', borderRadius: RADIUS.card };
 const SHORT_SCREEN = 500;
+const ROOM_FOR_KEYBOARD = 700;
+const HEADER_AND_BAR = 124;
 
-function inClass({ width, height }, panel) {
+/** The panel keeps its height while banners come and go: the stage gives way to them first. */
+function panelBelow({ width, height }, { panel, visiting, squeezed }) {
+  const asideOnly = panel.wide && !visiting;
+  const stageShare = width >= 600 ? 0.34 : asideOnly ? 0.2 : 0.27;
+  return {
+    stage: { flex: 1, minHeight: asideOnly || squeezed ? 0 : 120 },
+    panel: {
+      height: Math.round((height - HEADER_AND_BAR) * (1 - stageShare)),
+      flexShrink: 1,
+      marginHorizontal: SPACE.tight,
+      marginBottom: SPACE.tight,
+    },
+  };
+}
+
+const panelBeside = ({ width }, { panel }) => ({
+  body: ROW,
+  stage: { flex: 1, minWidth: 140 },
+  panel: {
+    width: panel.wide ? '74%' : Math.min(380, Math.max(300, width * 0.42)),
+    flexShrink: 1,
+    marginRight: SPACE.small,
+    marginBottom: SPACE.small,
+  },
+});
+
+function inClass(window, { panel, typing, visiting }) {
+  const { width, height } = window;
   const sideways = width > height && width >= 560;
   const rail = sideways && height < SHORT_SCREEN;
   const base = { rail, frame: rail && ROW, stage: FILL };
   if (!panel) return base;
-  if (!sideways) {
-    const share = width >= 600 ? '34%' : panel.wide ? '20%' : '27%';
-    const below = { flex: 1, marginHorizontal: SPACE.tight, marginBottom: SPACE.tight };
-    return { ...base, stage: { height: share, minHeight: 96 }, panel: below };
-  }
-  const panelWidth = panel.wide ? '74%' : Math.min(380, Math.max(300, width * 0.42));
-  const beside = { width: panelWidth, marginRight: SPACE.small, marginBottom: SPACE.small };
+  const squeezed = typing && height < ROOM_FOR_KEYBOARD;
   return {
     ...base,
-    body: ROW,
-    stage: { flex: 1, minWidth: 140 },
-    panel: [beside, { flexShrink: 1 }],
+    squeezed,
+    banners: { maxHeight: squeezed ? 0 : '24%' },
+    ...(sideways ? panelBeside : panelBelow)(window, { panel, visiting, squeezed }),
   };
 }
 
 function onDoorstep({ width, height }) {
   if (width <= height) {
     return {
-      frame: { maxWidth: 600, maxHeight: 920 },
+      frame: { maxWidth: 600, maxHeight: 860 },
       body: { gap: SPACE.large },
-      stage: { ...PREVIEW, height: Math.min(width * 0.56, height * 0.28) },
+      stage: { ...PREVIEW, height: Math.min(400, Math.max(height * 0.26, height - 490)) },
     };
   }
   const roomy = height >= SHORT_SCREEN;
@@ -48,7 +71,8 @@ const withoutClass = () => ({
 
 /**
  * Each scene of a visit is the same few views, so that the video is never remounted. Given the
- * window and the open panel, these give the styles of its `frame`, `body`, `stage` and `panel`.
+ * window and `{ panel, typing, visiting }`, these give the styles of its `frame`, `banners`, `body`,
+ * `stage` and `panel`. `squeezed` means that the keyboard leaves room for the panel alone.
  */
 export const ARRANGEMENTS = { inClass, onDoorstep, withoutClass };
 
