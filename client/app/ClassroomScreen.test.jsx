@@ -1,9 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { DeviceEventEmitter } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 
 import { MeetingLayer } from '@/components/conference/MeetingLayer';
 import * as tileFaces from '@/components/stage/TileFace';
+import { SESSIONS } from '@/config/endpoints/sessions';
 import * as videoRecovery from '@/services/videoRecovery';
 import { press, renderClassroom, settle, signInAs } from '@/testing/renderClassroom';
 import {
@@ -15,9 +18,12 @@ import {
   TEACHER,
 } from '@/testing/snapshots';
 import { refusal } from '@/testing/standInServer';
+import { toApp, toPage } from '#rules/bridge.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
+import { VIDEO_EVENTS } from '#rules/media.js';
 
 jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const student = personIn(1);
@@ -49,6 +55,72 @@ test("in a class of 1,000, one person's change redraws one tile", async () => {
   expect(tilesIn('Students').at(-1)).toMatch(/^Student 1000,/);
   expect(tilesIn('Podium')).toEqual(['Ines Okafor (you), Instructor, muted']);
   expect(tilesIn('Front of class')).toEqual(['Tomas Weber, TA, muted']);
+});
+
+test('the meeting page gets a ticket, and only the tiles in view, as the podium changes hands', async () => {
+  const colleague = personIn(301, { name: 'Noor Rahman', role: 'instructor' });
+  const crowd = Array.from({ length: 299 }, (_, index) => personIn(index + 2));
+  const { server } = await renderClassroom(
+    snapshotFor(student, { others: [...crowd, colleague] }),
+    {
+      [VIDEO_EVENTS.ticket]: () => ({ ticket: 'once' }),
+    },
+  );
+  const lastTold = (type) =>
+    WebView.postMessage.mock.calls
+      .map(([text]) => toPage.read(text))
+      .findLast((message) => message.type === type);
+  const page = screen.getByTestId('web-view', { includeHiddenElements: true });
+  const nativeEvent = { url: page.props.source.uri, data: toApp.write('ready') };
+  await settle(() => page.props.onMessage({ nativeEvent }));
+  expect(lastTold('connect')).toMatchObject({ sessionId: SESSION.id, ticket: 'once' });
+  const [podium, strip, ...grid] = lastTold('layout').tiles;
+  expect([podium.userId, strip.userId]).toEqual([TEACHER.userId, colleague.userId]);
+  expect(grid).toHaveLength(tilesIn('Students').length);
+
+  await settle(() =>
+    server.emit(CLASS_EVENTS.sessionChanged, { ...SESSION, podiumUserId: colleague.userId }),
+  );
+  expect(lastTold('layout').tiles).toEqual([
+    { ...podium, userId: colleague.userId },
+    { ...strip, userId: TEACHER.userId },
+    ...grid,
+  ]);
+  await press('Camera');
+  expect(lastTold('capture').sources).toEqual(['camera']);
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('someone who speaks from another page is named, and a tap turns to them', async () => {
+  const others = Array.from({ length: 60 }, (_, index) => personIn(index + 2, { micOn: true }));
+  const { server } = await renderClassroom(snapshotFor(student, { others }));
+  const talk = [2, 50].map((seat) => ({ userId: personIn(seat).userId, speaking: true }));
+  await settle(() => server.emit(VIDEO_EVENTS.talk, talk));
+  await press('Show Student 50, who is speaking');
+  expect(screen.getByLabelText('Student 50, Student, speaking')).toBeOnTheScreen();
+});
+
+test('a shared screen can be enlarged, and the next one starts at its usual size', async () => {
+  const { server } = await renderClassroom(snapshotFor(student));
+  const share = (screenOn) =>
+    settle(() => server.emit(CLASS_EVENTS.presenceChanged, { people: [{ ...TEACHER, screenOn }] }));
+  await share(true);
+  await press('Enlarge the shared screen');
+  expect(screen.queryByLabelText('Students')).toBeNull();
+  await share(false);
+  await share(true);
+  expect(tilesIn('Students')).toHaveLength(1);
+});
+
+test('End class asks first, once its menu has gone', async () => {
+  const { server } = await renderClassroom(snapshotFor(TEACHER));
+  await press('More');
+  await press('End class');
+  if (Platform.OS === 'ios') await settle(screen.UNSAFE_getByType(Modal).props.onDismiss);
+  const ends = () => server.received(`POST ${SESSIONS.end(SESSION.id)}`);
+  expect(ends()).toEqual([]);
+  await press('End class');
+  expect(ends()).toHaveLength(1);
 });
 
 test("the video stays mounted from the lobby, through a guest's verifying, to the end", async () => {
