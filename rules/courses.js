@@ -28,8 +28,9 @@ export const courseSchema = yup.object({
   title: title.required(TITLE_HINT),
   term: term.default(''),
 });
-export const courseSettingsSchema = courseSchema.shape({ taGrading: flag() });
-export const courseChangeSchema = yup.object({ title, term, archived: flag(), taGrading: flag() });
+const switches = { taGrading: flag(), newJoinCode: flag() };
+export const courseSettingsSchema = courseSchema.shape(switches);
+export const courseChangeSchema = yup.object({ title, term, archived: flag(), ...switches });
 
 const role = yup.string().oneOf(ROLES, 'Choose a role.').required('Choose a role.');
 export const roleSchema = yup.object({ role });

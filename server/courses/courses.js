@@ -14,6 +14,8 @@ import { route } from '../core/operations.js';
 import { randomText } from '../core/randomText.js';
 import { announceCourse, announceMember } from './announce.js';
 
+const randomJoinCode = () => randomText(JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH);
+
 export function refuseIfArchived(course) {
   if (course.archived) throw conflict('This course is archived.');
 }
@@ -44,14 +46,13 @@ const showCourse = async (services, userId, courseId) =>
   (await listCourses(services, userId, courseId))[0];
 
 async function insertCourse(db, details, ownerId, now) {
-  const joinCode = randomText(JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH);
   const created = await db.row(
     `with course as (
        insert into courses (title, term, join_code, owner_id, created_at, client_id)
        values ($1, $2, $3, $4, $5, $6) on conflict do nothing returning id)
      insert into memberships (course_id, user_id, role, added_at)
      select id, $4, 'instructor', $5 from course returning course_id`,
-    [details.title, details.term, joinCode, ownerId, now, details.clientId],
+    [details.title, details.term, randomJoinCode(), ownerId, now, details.clientId],
   );
   if (created) return created.courseId;
   const sentBefore = await db.row(
@@ -60,6 +61,15 @@ async function insertCourse(db, details, ownerId, now) {
   );
   // Otherwise it was the join code that was taken.
   return sentBefore?.id ?? insertCourse(db, details, ownerId, now);
+}
+
+async function replaceJoinCode(tx, courseId) {
+  const replaced = await tx.row(
+    `update courses set join_code = $2
+     where id = $1 and not exists (select from courses where join_code = $2) returning id`,
+    [courseId, randomJoinCode()],
+  );
+  if (!replaced) await replaceJoinCode(tx, courseId);
 }
 
 /** Does nothing for someone who is a member already, or was removed. */
@@ -127,6 +137,7 @@ export const courseRoutes = [
            where id = $1`,
           [input.courseId, input.title, input.term, input.archived, input.taGrading],
         );
+        if (input.newJoinCode) await replaceJoinCode(tx, input.courseId);
         announceCourse(tx, services, input.courseId);
       });
       return showCourse(services, actor.userId, input.courseId);

@@ -137,3 +137,13 @@ test('guessing join codes is cut short, for that account alone', async () => {
   const [student] = await school.enrol(course, 1);
   assert.deepEqual(await rolesIn(student, course), ['instructor', 'student']);
 });
+
+test('a join code that got out can be replaced, and members stay', async () => {
+  const { course, instructor } = await school.openCourse({ students: 1 });
+  const change = (fields) => instructor.request('PATCH', `/courses/${course.id}`, fields);
+  assert.equal((await change({ newJoinCode: false })).joinCode, course.joinCode);
+  const changed = await change({ newJoinCode: true });
+  await assert.rejects(school.enrol(course, 1), /No course has that code/);
+  await school.enrol(changed, 1);
+  assert.deepEqual(await rolesIn(instructor, course), ['instructor', 'student', 'student']);
+});

@@ -28,16 +28,9 @@ function RoleField() {
   );
 }
 
-function TaGradingField() {
-  const [{ value }, , { setValue }] = useField('taGrading');
-  return (
-    <Toggle
-      label="TAs can grade"
-      hint="They can then enter points and release grades."
-      value={value}
-      onChange={setValue}
-    />
-  );
+function ToggleField({ name, ...props }) {
+  const [{ value }, , { setValue }] = useField(name);
+  return <Toggle value={value} onChange={setValue} {...props} />;
 }
 
 export function InviteSheet({ course, onClose }) {
@@ -91,7 +84,7 @@ export function CourseSettingsSheet({ course, onArchive, onClose }) {
       title="Course settings"
       submitLabel="Save"
       schema={courseSettingsSchema}
-      initialValues={{ title, term, taGrading }}
+      initialValues={{ title, term, taGrading, newJoinCode: false }}
       onSubmit={(changes) => changeCourse(course, changes)}
       onClose={onClose}
       footer={
@@ -101,7 +94,16 @@ export function CourseSettingsSheet({ course, onArchive, onClose }) {
       }
     >
       <CourseFields />
-      <TaGradingField />
+      <ToggleField
+        name="taGrading"
+        label="TAs can grade"
+        hint="They can then enter points and release grades."
+      />
+      <ToggleField
+        name="newJoinCode"
+        label="Replace the join code"
+        hint="The old one stops working. Members stay."
+      />
     </FormSheet>
   );
 }
