@@ -5,16 +5,11 @@ import { SESSIONS } from '@/config/endpoints/sessions';
 import { useChange, useResource } from '@/hooks/useResource';
 import { api } from '@/services/api';
 import { askToConfirm } from '@/services/feedback';
-import { serverNow } from '@/services/serverClock';
 import { whenText } from '@/utils/wording';
-import { MINUTE } from '#rules/limits.js';
-
-// Further ahead than this, a tap on Start has more likely hit the wrong card.
-const USUAL_HEAD_START_MS = 30 * MINUTE;
 
 export const useSessions = (course) => useResource(COURSES.sessions(course.id));
 
-export function useSessionActions({ id: sessionId, startsAt }) {
+export function useSessionActions({ id: sessionId, startsAt, due }) {
   const navigation = useNavigation();
   const open = (screen) => navigation.navigate(screen, { sessionId });
   const starting = useChange(() => api.post(SESSIONS.start(sessionId)), {
@@ -23,13 +18,12 @@ export function useSessionActions({ id: sessionId, startsAt }) {
   const cancelling = useChange(() => api.delete(SESSIONS.one(sessionId)));
 
   async function start() {
-    const onTime = Date.parse(startsAt) - serverNow() <= USUAL_HEAD_START_MS;
     const question = {
-      title: 'Start this class early?',
-      message: `It is scheduled for ${whenText(startsAt)}.`,
+      title: 'Start this class now?',
+      message: `Its planned time is ${whenText(startsAt)}.`,
       confirmLabel: 'Start',
     };
-    if (onTime || (await askToConfirm(question))) starting.mutate();
+    if (due || (await askToConfirm(question))) starting.mutate();
   }
 
   async function cancel() {

@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -70,6 +71,7 @@ function Actions({ course, session }) {
     <>
       {canInCourse('runClass', course) ? (
         <Action
+          kind={session.due ? 'main' : 'quiet'}
           label="Start class"
           icon="play"
           busy={starting}
@@ -102,7 +104,7 @@ export function SessionCard({ course, session }) {
   return (
     <SummaryCard label={`Class on ${whenText(from)}`}>
       <Summary
-        title={whenText(from, 'EEEE d MMMM')}
+        title={whenText(from, isThisYear(from) ? 'EEEE d MMMM' : 'EEE d MMM yyyy')}
         facts={[
           `${whenText(from, 'p')} – ${whenText(until, 'p')}`,
           session.meetingKind === 'linked' && 'Linked meeting',

@@ -21,6 +21,7 @@ export function SessionList({ course, sessions }) {
   const [sheet, setSheet] = useState(null);
   const [wantsPast, setWantsPast] = useState(false);
   const { upcoming, past } = sortSessions(sessions, useServerNow(MINUTE));
+  const due = upcoming.find((session) => session.due);
   const hasBoth = upcoming.length > 0 && past.length > 0;
   const showsPast = hasBoth ? wantsPast : past.length > 0;
   const plans = canInCourse('manageCourse', course) && !course.archived;
@@ -33,7 +34,13 @@ export function SessionList({ course, sessions }) {
   const buttons = plans && (
     <ButtonRow>
       {!course.liveSessionId && (
-        <Button compact icon="videocam" label="Start now" onPress={() => plan('now')} />
+        <Button
+          compact
+          kind={due ? 'quiet' : 'main'}
+          icon="videocam"
+          label="Start now"
+          onPress={() => plan('now')}
+        />
       )}
       <Button
         compact
@@ -95,6 +102,7 @@ export function SessionList({ course, sessions }) {
         <SessionSheet
           course={course}
           latest={sessions.at(-1)}
+          due={due}
           startsNow={sheet === 'now'}
           onClose={() => setSheet(null)}
         />

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/Input';
+import { Notice } from '@/components/Notice';
 import {
   MeetingLinkFields,
   MeetingLinkReminder,
@@ -19,7 +20,7 @@ import { scheduledSessionSchema, sessionSchema } from '#rules/courses.js';
 const USUAL_MINUTES = 60;
 
 /** A new class starts out with the length and the kind of meeting of the course's `latest` one. */
-export function SessionSheet({ course, latest, startsNow, onClose }) {
+export function SessionSheet({ course, latest, due, startsNow, onClose }) {
   const navigation = useNavigation();
   const [clientId] = useState(randomUUID);
 
@@ -49,6 +50,12 @@ export function SessionSheet({ course, latest, startsNow, onClose }) {
       onSubmit={startsNow ? start : schedule}
       onClose={onClose}
     >
+      {startsNow && due && (
+        <Notice
+          message={`A class is already scheduled for ${whenText(due.startsAt, 'p')}`}
+          detail="Students may be waiting in its lobby. This would start a separate class."
+        />
+      )}
       {!startsNow && <DateTimeField name="startsAt" label="Starts" />}
       <TextField
         submits
