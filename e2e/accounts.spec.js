@@ -134,6 +134,7 @@ test('signing out leaves nothing for the next person, in any tab', async ({ prod
   await otherTab.goto(`/app/course/${course.id}/roster`);
   await expect(otherTab.getByText(course.joinCode)).toBeVisible();
 
+  await page.bringToFront();
   await signOut(page);
   await expect(otherTab.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await expect(otherTab).toHaveURL('/app/');

@@ -27,6 +27,10 @@ test('acceptance 02: a first launch is empty, and a new course shows its badge a
   await expect(badgeOn(card, 'Instructor')).toBeVisible();
   await expect(card.getByText(/^[A-Z0-9]{6}$/)).toBeVisible();
   await expect(page.getByText('No courses yet.')).toBeHidden();
+
+  // Any part that stayed light would fail on contrast.
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(card).not.toHaveCSS('background-color', 'rgb(255, 255, 255)');
   await expectAccessible(page);
 });
 
@@ -117,7 +121,7 @@ test("classes are scheduled in the user's zone, shared, cancelled and started", 
   const { course, instructor } = await product.school.openCourse();
   const page = await openAs(instructor, {
     path: tabPath(course, 'sessions'),
-    timezoneId: 'Asia/Tokyo',
+    timezoneId: 'America/New_York',
     permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
   });
   const rooms = ['https://meet.school.example/1', 'https://meet.school.example/2'];
@@ -127,7 +131,9 @@ test("classes are scheduled in the user's zone, shared, cancelled and started", 
   await page.getByLabel('Starts').fill('2020-03-02T09:30');
   await buttonIn(page, 'Schedule class').click();
   await expect(page.getByText('That time has already passed.')).toBeVisible();
-  await page.getByLabel('Starts').fill('2099-03-02T09:30');
+  // Key by key, this passes through 2:30 AM on the day that the clocks skip that hour.
+  await page.getByLabel('Starts').click({ position: { x: 18, y: 24 } });
+  await page.keyboard.type('030820990230P');
   await linked.click();
   await page.getByLabel('Meeting link').fill('https://meet.school.example/bio');
   await page.getByLabel('Breakout links').fill(`${rooms[0]}\nroom two`);
@@ -137,10 +143,10 @@ test("classes are scheduled in the user's zone, shared, cancelled and started", 
   await page.getByLabel('Breakout links').fill(rooms.join(', '));
   await buttonIn(page, 'Schedule class').click();
 
-  const card = cardOf(page, 'Class on Mon 2 Mar');
-  await expect(card).toContainText('9:30 AM – 10:30 AM · Linked meeting');
+  const card = cardOf(page, 'Class on Sun 8 Mar');
+  await expect(card).toContainText('2:30 PM – 3:30 PM · Linked meeting');
   const [session] = await instructor.get(`/courses/${course.id}/sessions`);
-  expect(session.startsAt).toBe('2099-03-02T00:30:00.000Z');
+  expect(session.startsAt).toBe('2099-03-08T18:30:00.000Z');
   await expectAccessible(page);
   await buttonIn(card, 'Share class link').click();
   await expect

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActivitiesScreen } from '@/app/ActivitiesScreen';
@@ -9,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { RADIUS, TYPE } from '@/constants/theme';
 import { CourseIdContext } from '@/contexts/courseId';
 import { useLeaveWhenRefused } from '@/hooks/useCourses';
-import { useColors } from '@/hooks/useTheme';
+import { themed, useColors } from '@/hooks/useTheme';
 
 const Tabs = createBottomTabNavigator();
 
@@ -19,6 +20,18 @@ const TABS = [
   { name: 'Gradebook', icon: 'ribbon', component: GradebookScreen },
   { name: 'Roster', icon: 'people', component: RosterScreen },
 ];
+
+const PILL = { width: 60, height: 34 };
+
+function TabIcon({ name, focused }) {
+  const styles = useStyles();
+  if (!focused) return <Icon name={`${name}-outline`} size={26} color="onFillMuted" />;
+  return (
+    <View style={styles.pill}>
+      <Icon name={name} size={26} color="onFill" />
+    </View>
+  );
+}
 
 export function CourseTabs({ route }) {
   const colors = useColors();
@@ -32,6 +45,7 @@ export function CourseTabs({ route }) {
           tabBarActiveTintColor: colors.onFill,
           tabBarInactiveTintColor: colors.onFillMuted,
           tabBarLabelPosition: 'below-icon',
+          tabBarIconStyle: PILL,
           tabBarLabelStyle: TYPE.caption,
           tabBarStyle: {
             height: 68 + bottom,
@@ -49,13 +63,7 @@ export function CourseTabs({ route }) {
             name={name}
             component={component}
             options={{
-              tabBarIcon: ({ focused }) => (
-                <Icon
-                  name={focused ? icon : `${icon}-outline`}
-                  size={28}
-                  color={focused ? 'onFill' : 'onFillMuted'}
-                />
-              ),
+              tabBarIcon: ({ focused }) => <TabIcon name={icon} focused={focused} />,
             }}
           />
         ))}
@@ -63,3 +71,13 @@ export function CourseTabs({ route }) {
     </CourseIdContext>
   );
 }
+
+const useStyles = themed((colors) => ({
+  pill: {
+    ...PILL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: PILL.height / 2,
+    backgroundColor: colors.glass,
+  },
+}));

@@ -51,6 +51,7 @@ export function CoursesScreen() {
             courses={courses}
             asGuest={!user.verified}
             onCreate={onceVerified('create')}
+            onOpenLink={() => setSheet('link')}
             onJoin={onceVerified('join')}
           />
         )}

@@ -1,6 +1,6 @@
 import { NameForm } from '@/components/account/NameForm';
 import { ChosenServer, ServerForm } from '@/components/account/ServerForm';
-import { SignInFrame } from '@/components/account/SignInFrame';
+import { SignInFrame, SignInTitle } from '@/components/account/SignInFrame';
 import { SignInSteps } from '@/components/account/SignInSteps';
 import { Button } from '@/components/Button';
 import { ASKS_FOR_SERVER } from '@/config/server';
@@ -13,22 +13,24 @@ export function SignInScreen() {
 
   if (ASKS_FOR_SERVER && !server) {
     return (
-      <SignInFrame title="Hello">
+      <SignInFrame>
+        <SignInTitle>Hello</SignInTitle>
         <ServerForm />
       </SignInFrame>
     );
   }
   if (needsName) {
     return (
-      <SignInFrame title="Welcome">
+      <SignInFrame>
+        <SignInTitle>Welcome</SignInTitle>
         <NameForm />
         <Button kind="link" label="Use another account" onPress={signOut} />
       </SignInFrame>
     );
   }
   return (
-    <SignInFrame title="Sign in">
-      <SignInSteps offersGuest />
+    <SignInFrame>
+      <SignInSteps standalone />
       {ASKS_FOR_SERVER && <ChosenServer origin={server} />}
     </SignInFrame>
   );

@@ -1,8 +1,9 @@
 import { isValid } from 'date-fns/isValid';
 import { useEffect, useRef } from 'react';
-import { unstable_createElement as createElement, useColorScheme } from 'react-native';
+import { unstable_createElement as createElement } from 'react-native';
 
 import { useBoxStyles } from '@/components/Input';
+import { useScheme } from '@/hooks/useTheme';
 import { whenText } from '@/utils/wording';
 
 /** An HTML input that takes React Native styles. */
@@ -10,7 +11,7 @@ const BrowserInput = (props) => createElement('input', props);
 
 export function DateTimeInput({ label, value, invalid, onChange }) {
   const styles = useBoxStyles();
-  const colorScheme = useColorScheme();
+  const colorScheme = useScheme();
   const input = useRef(null);
 
   // A half-typed date reads as empty. It becomes an invalid Date, so that the form refuses it

@@ -45,6 +45,7 @@ export function FormSheet({
         <Sheet
           title={title}
           footer={footerFor(values)}
+          pinsFooter={askedAbout === values}
           onClose={dirty && !quickToRetype ? () => setAskedAbout(values) : onClose}
         >
           {children}

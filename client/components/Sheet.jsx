@@ -10,13 +10,13 @@ import { themed } from '@/hooks/useTheme';
 /**
  * Open while mounted: a sheet from the bottom on phones, a dialog on wide screens. A tap outside
  * does not close it, so that typing is never lost by accident. The `footer` stays in view while the
- * rest scrolls, where the screen is tall enough.
+ * rest scrolls, where the screen is tall enough or with `pinsFooter`.
  */
-export function Sheet({ title, onClose, footer, children }) {
+export function Sheet({ title, onClose, footer, pinsFooter, children }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const wide = width >= WIDTHS.twoColumns;
-  const pinned = Boolean(footer) && height >= ROOMY_HEIGHT;
+  const pinned = Boolean(footer) && (pinsFooter || height >= ROOMY_HEIGHT);
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -57,7 +57,7 @@ const useStyles = themed((colors) => ({
   },
   dialog: { width: 520, borderRadius: RADIUS.sheet },
   header: { paddingTop: SPACE.medium, paddingLeft: SPACE.gutter, paddingRight: SPACE.medium },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   footer: {
     padding: SPACE.gutter,
     paddingTop: SPACE.large,

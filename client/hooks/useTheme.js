@@ -1,8 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { PALETTES } from '@/constants/theme';
 
-const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// One subscription for the app, so that every part of a screen changes in the same render.
+export const useScheme = create(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme(), true));
 
 export const useColors = () => PALETTES[useScheme()];
 

@@ -1,4 +1,5 @@
 import { PERSON_FILLS } from '@/constants/theme';
+import { compareNames } from '#rules/names.js';
 
 export const personFill = (userId) =>
   PERSON_FILLS[parseInt(userId.slice(-4), 16) % PERSON_FILLS.length];
@@ -12,9 +13,7 @@ export function initialsOf(name) {
     .toUpperCase();
 }
 
-const collator = new Intl.Collator(undefined, { numeric: true });
-
-export const byName = (a, b) => collator.compare(a.name, b.name);
+export const byName = (a, b) => compareNames(a.name, b.name);
 
 const withoutAccents = (text) =>
   text

@@ -16,11 +16,15 @@ const BESIDE = 'M0 0H92C103 16 97 30 91 44C84 60 106 78 94 100H0Z';
 const FORM_HEIGHT = 520;
 const LOWEST_ARTWORK = 130;
 
+export function SignInTitle(props) {
+  return <Text role="heading" variant="display" color="berry" centered {...props} />;
+}
+
 /**
  * Artwork above the form, or beside it in one card on wide screens. Both are the same tree, so
  * turning a tablet loses nothing that was typed.
  */
-export function SignInFrame({ title, children }) {
+export function SignInFrame({ children }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -53,9 +57,6 @@ export function SignInFrame({ title, children }) {
           </View>
           <View style={[styles.formSide, wide && styles.half]}>
             <Stack role="main" style={[styles.form, !wide && styles.card]}>
-              <Text role="heading" variant="display" color="berry" centered>
-                {title}
-              </Text>
               {children}
             </Stack>
           </View>

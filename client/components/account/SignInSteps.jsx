@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { CodeForm } from '@/components/account/CodeForm';
 import { Lead } from '@/components/account/Lead';
+import { SignInTitle } from '@/components/account/SignInFrame';
 import { Button } from '@/components/Button';
 import { EmailField, NameField } from '@/components/Fields';
 import { Form, SubmitButton } from '@/components/Form';
@@ -36,6 +37,7 @@ function GuestForm({ email, onBack }) {
     >
       {({ values }) => (
         <>
+          <SignInTitle>Guest</SignInTitle>
           <Lead>Guests can watch and listen. Verify at any time to take part.</Lead>
           <NameField autoFocus />
           <EmailField />
@@ -47,13 +49,16 @@ function GuestForm({ email, onBack }) {
   );
 }
 
-/** From an e-mail address to its code, or by passkey. With `offersGuest` both can be skipped. */
-export function SignInSteps({ knownEmail = '', offersGuest }) {
+/**
+ * From an e-mail address to its code, or by passkey. When `standalone`, and so not in a guest's
+ * sheet, each step has a title and can be skipped.
+ */
+export function SignInSteps({ knownEmail = '', standalone }) {
   const [{ step, email, ...sending }, setProgress] = useState({ step: 'email', email: knownEmail });
   const startOver = (typed) => setProgress({ step: 'email', email: typed });
 
   const guestButton = (typed) =>
-    offersGuest && (
+    standalone && (
       <Button
         kind="link"
         label="Continue as a guest"
@@ -74,6 +79,7 @@ export function SignInSteps({ knownEmail = '', offersGuest }) {
   if (step === 'code') {
     return (
       <>
+        {standalone && <SignInTitle>Your code</SignInTitle>}
         <CodeForm email={email} {...sending} onBack={() => startOver(email)} />
         {guestButton(email)}
       </>
@@ -83,6 +89,7 @@ export function SignInSteps({ knownEmail = '', offersGuest }) {
     <Form schema={codeRequestSchema} initialValues={{ email }} onSubmit={sendCode}>
       {({ values }) => (
         <>
+          {standalone && <SignInTitle>Sign in</SignInTitle>}
           <Lead>We send you a one-time code. There is no password to remember.</Lead>
           <EmailField />
           <SubmitButton label="Send code" />

@@ -11,7 +11,7 @@ import { CourseCard } from '@/components/courses/CourseCard';
 import { ListTools } from '@/components/ListTools';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
-export function CourseList({ courses, asGuest, onCreate, onJoin }) {
+export function CourseList({ courses, asGuest, onCreate, onJoin, onOpenLink }) {
   const [wantsArchived, setWantsArchived] = useState(false);
   const archivedCount = courses.filter((course) => course.archived).length;
   const showsArchived = wantsArchived && archivedCount > 0;
@@ -66,6 +66,7 @@ export function CourseList({ courses, asGuest, onCreate, onJoin }) {
                 title="No courses yet. Create one or join with a code."
               >
                 {buttons}
+                <Button compact kind="link" label="I have a class link" onPress={onOpenLink} />
               </BlankSlate>
             )}
           </Card>

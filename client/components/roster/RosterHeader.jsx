@@ -56,6 +56,11 @@ export function RosterHeader({ course, members, search, onSearch, onInvite, onSe
             </View>
           )}
         </Row>
+        {members.length === staff && !course.archived && (
+          <Text variant="secondary" color="muted">
+            Give your students the join code. They show here as they enter it.
+          </Text>
+        )}
       </Card>
     </Stack>
   );
