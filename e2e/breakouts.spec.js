@@ -2,7 +2,8 @@ import { BREAKOUT_EVENTS, CLOSING_COUNTDOWN_MS } from '#rules/breakouts.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { HOUR } from '#rules/limits.js';
 
-import { openRooms } from '../simulation/breakouts.js';
+import { answerQuiz, launchQuiz } from '../simulation/activities.js';
+import { moveToRoom, openRooms } from '../simulation/breakouts.js';
 import { buttonIn } from './support/accounts.js';
 import { classPath, enterClass, openClassPanel } from './support/classroom.js';
 import { expect, expectAccessible, test, VIEWPORTS } from './support/index.js';
@@ -68,6 +69,7 @@ test('acceptance 06: closing all rooms counts down from 60 seconds in each, then
   await product.startServer();
   await product.advance(CLOSING_COUNTDOWN_MS);
   for (const page of pages) await expect(roomBar(page)).toBeHidden();
+  await expect(monitor).toBeHidden();
   expect(await roomStates()).toEqual(['closed', 'closed']);
   for (const student of students) expect((await student.enter()).me.roomId).toBeUndefined();
   await ben.say('Back together');
@@ -140,8 +142,19 @@ test('on a phone, a teacher plans rooms by hand, looks in, answers a call for he
   await test.step('join', async () => {
     await buttonIn(panel, 'Join Room 2').click();
     await expect(card(panel, 'Room 2')).toContainText('Ines Okafor is here');
+    await buttonIn(teacher, 'Resolve this request').click();
     await buttonIn(teacher, 'Back to the main room').click();
-    await expect(card(panel, 'Room 2')).not.toContainText('Ines Okafor');
+    await expect(card(panel, 'Room 2')).not.toContainText(/Ines Okafor|Help/);
+  });
+
+  await test.step('read chat', async () => {
+    await panel.getByRole('button', { name: 'People in Room 2' }).click();
+    await buttonIn(teacher, 'Read the room’s chat').click();
+    const chat = teacher.getByRole('dialog', { name: 'Room 2: chat' });
+    await expect(chat).toContainText('No messages');
+    await cleo.say('Is it diffusion?');
+    await expect(chat).toContainText('Is it diffusion?');
+    await buttonIn(chat, 'Close').click();
   });
 
   await test.step('move', async () => {
@@ -154,4 +167,40 @@ test('on a phone, a teacher plans rooms by hand, looks in, answers a call for he
     await buttonIn(teacher, 'Room 2 (2)').click();
     await expect(roomBar(student)).toContainText('Room 2');
   });
+});
+
+test('no news from the rooms moves a card or a button', async ({ product, openAs }) => {
+  const { school } = product;
+  const longName = 'Maria-Alejandra Fernández de la Cruz y Villaseñor';
+  const live = await school.openClass({ students: [longName, 'Ben', 'Cleo', 'Dev'] });
+  const [maria, ben, cleo, dev] = live.students;
+  const assistant = await school.appoint(live, 'Tariq', 'ta');
+  await assistant.enter(live.session.id);
+  const rooms = await openRooms(live.instructor, [[maria, ben], [cleo], [dev]]);
+  const teacher = await onPhoneIn(live.session, openAs)(live.instructor);
+  const panel = await openClassPanel(teacher, 'Breakout rooms');
+  const places = () =>
+    panel
+      .getByRole('group')
+      .or(panel.getByRole('button', { name: /^(Join|Look in|People in|Send|Close all)/ }))
+      .filter({ hasNotText: 'Unassigned' })
+      .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+  await expect(card(panel, 'Room 2')).toBeInViewport({ ratio: 1 });
+  const before = await places();
+
+  await maria.say('A long answer\nover several lines. '.repeat(20));
+  await maria.send(CLASS_EVENTS.raiseHand, { raised: true });
+  await maria.send(BREAKOUT_EVENTS.askHelp);
+  ben.drop();
+  await answerQuiz(cleo, await launchQuiz(live, { roomIds: [rooms[1].id, rooms[2].id] }));
+  await moveToRoom(assistant, [assistant], rooms[1]);
+  await school.letIn(live, await school.guest('Gus'));
+  await assistant.send(BREAKOUT_EVENTS.close);
+
+  await expect(card(panel, 'Room 1')).toContainText(/1 offline.*Help ·.*A long answer/);
+  await expect(card(panel, 'Room 2')).toContainText(/Tariq is here.*1 of 1 submitted/);
+  await expect(card(panel, 'Room 3')).toContainText(/Behind.*Missing: Dev.*0 of 1 submitted/);
+  await expect(card(panel, 'Unassigned')).toContainText('1 student');
+  await expect(roomBar(teacher)).toContainText('Closing in');
+  expect(await places()).toEqual(before);
 });

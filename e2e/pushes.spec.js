@@ -57,7 +57,8 @@ test('acceptance 05: a broadcast reaches rooms 1 and 3 only, and shows as delive
   expect(heard.map((pushes) => pushes.length)).toEqual([1, 0, 1, 0]);
   await expect(inRoom2.getByText('Compare your diagrams')).toHaveCount(0);
 
-  const history = await openClassPanel(teacher, 'Broadcasts');
+  await buttonIn(teacher, 'Latest broadcast: Delivered 2 of 2').click();
+  const history = teacher.getByRole('region', { name: 'Broadcasts' });
   await buttonIn(history, 'Receipts by person').click();
   await expect(history.getByText(/^Received: /)).toHaveText(['Received: Ada', 'Received: Cy']);
   await expectAccessible(teacher);

@@ -44,7 +44,13 @@ export function SendBar({ view }) {
         style={styles.send}
         onPress={() => setComposingTo(roomIds)}
       />
-      {composingTo && <PushComposer roomIds={composingTo} onClose={() => setComposingTo(null)} />}
+      {composingTo && (
+        <PushComposer
+          roomIds={composingTo}
+          onSent={() => selectRooms([])}
+          onClose={() => setComposingTo(null)}
+        />
+      )}
     </ActionBar>
   );
 }

@@ -12,7 +12,7 @@ import { talkSlice } from '@/stores/talk';
 import { QUIET_AFTER_MS } from '#rules/attention.js';
 import { BREAKOUT_EVENTS, CLOSING_COUNTDOWN_MS } from '#rules/breakouts.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
-import { SECOND } from '#rules/limits.js';
+import { HOUR, SECOND } from '#rules/limits.js';
 import { VIDEO_EVENTS } from '#rules/media.js';
 
 jest.mock('expo-haptics', () => ({ NotificationFeedbackType: {}, notificationAsync: jest.fn() }));
@@ -126,6 +126,13 @@ describe('the monitor', () => {
     expect(screen.getByText('Send to 1 room')).toBeOnTheScreen();
   });
 
+  test('a student without a room needs attention', () => {
+    showRooms(2);
+    hear(breakoutsSlice, BREAKOUT_EVENTS.update, { round, rooms: [], inMainRoom: [student(1)] });
+    fireEvent.press(screen.getByText('Needs attention 1'));
+    expect(screen.getByText('Assign')).toBeOnTheScreen();
+  });
+
   test('a student is found by a name typed without its accents, even when offline', () => {
     showRooms(50);
     update(room(44, { members: [{ ...student(1), name: 'Chloé Núñez', offline: true }] }));
@@ -155,6 +162,12 @@ describe('the banner', () => {
     expect(notificationAsync).toHaveBeenCalledTimes(1);
     update(room(2, askedAgo(0)));
     expect(notificationAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('the countdown never shows more than a minute, however wrong the clock is', () => {
+    round.closesAt = Date.now() + HOUR;
+    showRooms(2, <BreakoutBanner />);
+    expect(screen.getByText('Closing in 1:00')).toBeOnTheScreen();
   });
 
   test('the countdown ticks every second, and is read out three times', () => {

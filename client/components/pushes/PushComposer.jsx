@@ -50,7 +50,7 @@ function SendButton({ roomIds, onSent }) {
 }
 
 /** A sheet that sends a message, a file or an activity to rooms, starting with `roomIds` ticked. */
-export function PushComposer({ roomIds = [], onClose }) {
+export function PushComposer({ roomIds = [], onSent, onClose }) {
   const rooms = useOpenRooms();
   const [chosenIds, setChosenIds] = useState(roomIds);
   const [content, setContent] = useState('message');
@@ -60,6 +60,7 @@ export function PushComposer({ roomIds = [], onClose }) {
   const chosen = rooms.filter((room) => chosenIds.includes(room.id));
   function finish() {
     showToast(`Sent to ${roomsText(chosen)}`);
+    onSent?.();
     onClose();
   }
 
