@@ -8,7 +8,7 @@ import { ACTIVITY_EVENTS, isFurtherOn } from '#rules/activities.js';
 import { roomsBehind } from '#rules/progress.js';
 
 /** The class's activities by id: with their progress for staff, with their submission for a student. */
-const useClassActivities = create(() => ({ byId: {} }));
+export const useClassActivities = create(() => ({ byId: {} }));
 
 const set = useClassActivities.setState;
 
@@ -35,7 +35,7 @@ export const activitiesSlice = {
 const newestFirst = ({ byId }) =>
   Object.values(byId).sort((a, b) => b.launchedAt.localeCompare(a.launchedAt));
 
-const withProgress = (state) => newestFirst(state).filter((activity) => activity.rooms);
+export const withProgress = (state) => newestFirst(state).filter((activity) => activity.rooms);
 
 /** For staff: what has been launched in this class. */
 export const useLaunchedInClass = () => useClassActivities(useShallow(withProgress));
