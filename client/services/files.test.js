@@ -16,7 +16,7 @@ jest.mock('expo-document-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@/config/server', () => ({ serverOrigin: () => 'https://class.school.example' }));
 
-const PICKED = { name: '実験 #1.pdf', size: 5, uri: 'file:///cache/picked.pdf' };
+const PICKED = { name: '実験 #1 [100%].pdf', size: 5, uri: 'file:///cache/picked.pdf' };
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -59,6 +59,7 @@ test('a download is fetched with the token and shared under its own name', async
   expect(url).toBe('https://class.school.example/uploads/1');
   expect(headers).toEqual({ Authorization: 'Bearer secret' });
   expect(file.name).toBe(PICKED.name);
+  expect(file.uri).not.toMatch(/[[\]]/);
   expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything());
 });
 

@@ -15,7 +15,8 @@ export const asFormPart = ({ uri, name, mimeType }) => ({
 export async function saveDownload(path, name) {
   const folder = new Directory(Paths.cache, 'downloads');
   folder.create({ idempotent: true });
-  const file = new File(folder, name);
+  // Paths leaves [ ] | and ^ unescaped, and Android refuses an address that has them.
+  const file = new File(Paths.join(folder, name).replace(/[[\]|^]/g, encodeURIComponent));
   try {
     await File.downloadFileAsync(serverOrigin() + path, file, {
       headers: { Authorization: `Bearer ${useAccount.getState().token}` },
