@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
+import { useRoomsAnswering, useRoomsBehind } from '@/hooks/useRoomWork';
 import { serverNow } from '@/services/serverClock';
-import { useLaunchedInClass, useRoomsBehind } from '@/stores/activities';
 import { useBreakouts } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 import { useTalk } from '@/stores/talk';
@@ -13,11 +13,6 @@ export const useIsTalkMeasured = () =>
 
 export const useHandsIn = ({ members }) =>
   useClassroom(({ people }) => members.filter(({ userId }) => people[userId]?.handRaisedAt).length);
-
-const roomsAnswering = (activities) =>
-  activities
-    .filter((activity) => activity.state === 'launched')
-    .flatMap(({ rooms }) => rooms.filter((room) => room.working > 0).map((room) => room.roomId));
 
 // A room turns quiet when nothing happens, so the clock is watched too.
 function subscribe(recheck) {
@@ -53,7 +48,7 @@ function findConcerns({ measured, behindIds, answeringIds }) {
 export function useAttention() {
   const measured = useIsTalkMeasured();
   const behindIds = useRoomsBehind();
-  const answeringIds = roomsAnswering(useLaunchedInClass());
+  const answeringIds = useRoomsAnswering();
   const found = useSyncExternalStore(subscribe, () =>
     JSON.stringify(findConcerns({ measured, behindIds, answeringIds })),
   );

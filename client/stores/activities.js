@@ -40,24 +40,6 @@ export const withProgress = (state) => newestFirst(state).filter((activity) => a
 /** For staff: what has been launched in this class. */
 export const useLaunchedInClass = () => useClassActivities(useShallow(withProgress));
 
-export const useRoomsBehind = () =>
-  useClassActivities(
-    useShallow((state) => [...new Set(withProgress(state).flatMap(({ behind }) => behind))]),
-  );
-
-/** For staff: what a room is behind with, else its newest open activity, else the last sent to it. */
-export const useRoomActivity = (roomId) =>
-  useClassActivities((state) => {
-    const given = withProgress(state).filter(({ rooms }) =>
-      rooms.some((room) => room.roomId === roomId),
-    );
-    return (
-      given.find(({ behind }) => behind.includes(roomId)) ??
-      given.find((activity) => activity.state === 'launched') ??
-      given.find(({ roomIds }) => roomIds?.includes(roomId))
-    );
-  });
-
 /** A student's activities, with what this device knows of their work: it may be `queued`. */
 export function useWithOwnWork(activities) {
   const sheets = useAnswerSheets((state) => state.sheets);

@@ -54,11 +54,11 @@ function Member({ member, room, onMove }) {
 function Work({ roomId }) {
   const work = useRoomWork(roomId);
   if (!work) return null;
-  const { title, state } = work.activity;
+  const { title, open } = work;
   return (
     <Stack gap="tight">
-      <Text variant="label">{state === 'launched' ? title : `${title} (closed)`}</Text>
-      <ProgressLine title={title} counts={work.counts} />
+      <Text variant="label">{open ? title : `${title} (closed)`}</Text>
+      <ProgressLine title={title} counts={work} />
     </Stack>
   );
 }

@@ -9,15 +9,14 @@ import { useRoomWork } from '@/hooks/useRoomWork';
 export function RoomProgress({ roomId }) {
   const work = useRoomWork(roomId);
   if (!work) return null;
-  const { activity, counts, share } = work;
-  const unfinished = activity.state === 'launched' ? 'berry' : 'muted';
-  const color = counts.submitted === counts.assigned ? 'success' : unfinished;
+  const unfinished = work.open ? 'berry' : 'muted';
+  const color = work.submitted === work.assigned ? 'success' : unfinished;
   return (
     <View>
       <Text variant="caption" color={color} numberOfLines={1}>
-        {submittedText(counts)}
+        {submittedText(work)}
       </Text>
-      <Meter label={`Answered in ${activity.title}`} value={share} max={1} color={color} />
+      <Meter label={`Answered in ${work.title}`} value={work.share} max={1} color={color} />
     </View>
   );
 }

@@ -78,7 +78,7 @@ function RoomyFace({ title, room, flag, signs, work }) {
           <Badge {...flag} />
         ) : (
           <Text variant="secondary" color="muted" numberOfLines={1} style={styles.fill}>
-            {work ? submittedText(work.counts) : headcountOf(room.members)}
+            {work ? submittedText(work) : headcountOf(room.members)}
           </Text>
         )}
       </Row>
@@ -96,7 +96,7 @@ export const RoomTile = memo(function RoomTile({ roomId, concern, title, roomy }
   const words = [
     room.name,
     ...[flag, ...signs].map((sign) => sign?.label),
-    work && submittedText(work.counts),
+    work && submittedText(work),
   ];
   const Face = roomy ? RoomyFace : SmallFace;
   return (

@@ -16,7 +16,7 @@ export function TimerSheet({ round: { timerEndsAt, closesAt }, onClose }) {
       <Text color="muted" centered>
         {closesAt
           ? 'Rooms are closing. Adding time keeps them open.'
-          : 'When a timer runs out, every room gets the 60-second countdown.'}
+          : 'When a timer runs out, rooms get 60 seconds to finish.'}
       </Text>
       <Row>
         {STEPS_MIN.map((minutes) => (

@@ -6,9 +6,11 @@ import { BreakoutBanner } from '@/components/breakouts/BreakoutBanner';
 import { BreakoutsPanel } from '@/components/breakouts/BreakoutsPanel';
 import { useRoomPlanner } from '@/hooks/useRoomPlanner';
 import { send } from '@/services/socket';
+import { activitiesSlice } from '@/stores/activities';
 import { breakoutsSlice } from '@/stores/breakouts';
 import { classroomSlice } from '@/stores/classroom';
 import { talkSlice } from '@/stores/talk';
+import { ACTIVITY_EVENTS } from '#rules/activities.js';
 import { QUIET_AFTER_MS } from '#rules/attention.js';
 import { BREAKOUT_EVENTS, CLOSING_COUNTDOWN_MS } from '#rules/breakouts.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
@@ -53,11 +55,20 @@ const askedAgo = (seconds) => ({
   help: { askedAt: Date.now() - seconds * SECOND, askedBy: 'Ada' },
 });
 
+const QUIZ = { id: 'quiz', title: 'Sums', state: 'launched', questionCount: 10 };
+const UNSTARTED = { assigned: 20, working: 0, answered: 0, submitted: 0 };
+
 let round;
 const hear = (slice, name, payload) => act(() => void slice.events[name](payload));
 const update = (...rooms) =>
   hear(breakoutsSlice, BREAKOUT_EVENTS.update, { round: { ...round }, rooms });
 const arrive = (...people) => hear(classroomSlice, CLASS_EVENTS.presenceChanged, { people });
+/** A quiz's progress, with any counts for Room 1, Room 2 and so on. */
+const progress = (...counts) =>
+  hear(activitiesSlice, ACTIVITY_EVENTS.progress, {
+    ...QUIZ,
+    rooms: counts.map((each, index) => ({ roomId: `room-${index + 1}`, ...UNSTARTED, ...each })),
+  });
 const pass = (ms) => act(() => jest.advanceTimersByTime(ms));
 const cardNumbers = () =>
   screen.queryAllByLabelText(/^Room \d+$/).map((card) => Number(card.props['aria-label'].slice(5)));
@@ -75,7 +86,7 @@ function showRooms(count, element = <BreakoutsPanel />) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  [breakoutsSlice, talkSlice].forEach((slice) => slice.reset());
+  [breakoutsSlice, talkSlice, activitiesSlice].forEach((slice) => slice.reset());
   round = { id: 'round', method: 'random', openedAt: Date.now() };
   joinClass();
 });
@@ -85,10 +96,12 @@ describe('the monitor', () => {
     showRooms(50);
     fireEvent.press(screen.getByText('Cards'));
     expect(cardNumbers()).toEqual([1, 2, 3, 4]);
+    progress({}, {}, {}, {});
     const speaker = { ...student(40), roomId: 'room-2' };
     for (const [news, shown] of [
       [() => update(room(2, { chatLine: { name: 'Ada', body: 'Osmosis' } })), 'Ada: Osmosis'],
       [() => update(room(2, askedAgo(75))), 'Help · 1:15'],
+      [() => progress({}, { submitted: 1 }, {}, {}), '1 of 20 submitted'],
       [() => arrive({ ...speaker, handRaisedAt: Date.now() }), '1'],
       [
         () => hear(talkSlice, VIDEO_EVENTS.talk, [{ ...speaker, talkMs: 900, speaking: true }]),
@@ -124,6 +137,16 @@ describe('the monitor', () => {
     fireEvent.press(screen.getByLabelText('Room 50, Needs help'));
     expect(cardNumbers()).toEqual([50]);
     expect(screen.getByText('Send to 1 room')).toBeOnTheScreen();
+  });
+
+  test('in a silent quiz only the room that trails needs attention', () => {
+    showRooms(3);
+    const halfway = { working: 20, answered: 100 };
+    progress(halfway, { working: 2, answered: 2 }, halfway);
+    pass(QUIET_AFTER_MS);
+    fireEvent.press(screen.getByText('Needs attention 1'));
+    expect(cardNumbers()).toEqual([2]);
+    expect(screen.getByText('Behind')).toBeOnTheScreen();
   });
 
   test('a student without a room needs attention', () => {

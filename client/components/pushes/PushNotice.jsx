@@ -3,16 +3,17 @@ import { useEffect } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { KIND_ICONS } from '@/components/pushes/kinds';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { buzz } from '@/services/haptics';
 import { openPanel } from '@/stores/classroom';
 import { markPushesSeen, markPushSeen, useNewestUnseen, useUnseenCount } from '@/stores/pushes';
 import { summaryOf } from '#rules/pushes.js';
 
-const NOTICE_LETTERS = 100;
+const NOTICE_LETTERS = { usual: 100, narrow: 45 };
 
-function shortened(text) {
+function shortened(text, most) {
   const letters = [...text];
-  return letters.length > NOTICE_LETTERS ? `${letters.slice(0, NOTICE_LETTERS).join('')}…` : text;
+  return letters.length > most ? `${letters.slice(0, most).join('')}…` : text;
 }
 
 function showAll() {
@@ -24,6 +25,7 @@ function showAll() {
 export function PushNotice() {
   const push = useNewestUnseen();
   const others = useUnseenCount() - 1;
+  const letters = NOTICE_LETTERS[useIsNarrow() ? 'narrow' : 'usual'];
   useEffect(() => {
     if (push?.id) buzz();
   }, [push?.id]);
@@ -33,7 +35,7 @@ export function PushNotice() {
     <Notice
       key={push.id}
       icon={KIND_ICONS[push.kind]}
-      message={`${push.senderName}: ${shortened(summaryOf(push))}`}
+      message={`${push.senderName}: ${shortened(summaryOf(push), letters)}`}
       detail={others > 0 && `and ${others} more`}
       action={{ label: 'Open', 'aria-label': 'Open broadcasts', onPress: showAll }}
     >
