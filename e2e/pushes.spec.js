@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { LIMITS } from '#rules/limits.js';
 import { PUSH_EVENTS } from '#rules/pushes.js';
@@ -73,20 +73,22 @@ test('a file push survives mishaps, and someone who was offline saves it under i
   students[0].drop();
   const teacher = await onPhone(instructor);
   const composer = await composeFor(teacher, ['Room 1']);
-  async function attach(buffer) {
+  async function attach(file = { name, mimeType: 'application/pdf', buffer: bytes }) {
     const choosing = teacher.waitForEvent('filechooser');
     await composer.getByRole('button', { name: /^Attach a file/ }).click();
-    await (await choosing).setFiles({ name, mimeType: 'application/pdf', buffer });
+    await (await choosing).setFiles(file);
   }
 
   await composer.getByRole('textbox', { name: 'Message' }).fill('Use this method');
-  await attach(Buffer.alloc(LIMITS.fileBytes + 1));
+  const tooLarge = test.info().outputPath('film.mp4');
+  await writeFile(tooLarge, Buffer.alloc(LIMITS.fileBytes + 1));
+  await attach(tooLarge);
   await expect(composer).toContainText('That file is over 25 MB');
   await teacher.route('**/uploads', () => {}, { times: 1 });
-  await attach(bytes);
+  await attach();
   await buttonIn(composer, 'Cancel upload').click();
   await teacher.route('**/uploads', (route) => route.abort(), { times: 1 });
-  await attach(bytes);
+  await attach();
   await buttonIn(composer, 'Retry').click();
   await expect(composer).toContainText('293 KB, ready to send');
 

@@ -91,6 +91,23 @@ test('someone offline or moved in later gets a push once, and is counted once', 
   ]);
 });
 
+test('a send that races a move neither misses the newcomer nor reaches them twice', async () => {
+  const live = await classInRooms();
+  const { instructor, ada, di, rooms } = live;
+  const assistant = await school.appoint(live, 'Tariq', 'ta');
+  await assistant.enter(live.session.id);
+  const [heard, overheard] = [ada, di].map((student) => heardBy(student, PUSH_EVENTS.push));
+
+  const bodies = Array.from({ length: 20 }, (_, turn) => `Page ${turn}`);
+  for (const [turn, body] of bodies.entries()) {
+    const room = rooms[(turn + 1) % 2];
+    await Promise.all([sendPush(instructor, [room], { body }), moveToRoom(assistant, [ada], room)]);
+    await eventually(() => assert.deepEqual(bodiesOf(heard), bodies.slice(0, turn + 1)));
+  }
+  assert.deepEqual(bodiesOf(await ada.get(pushesPath(ada))), bodies);
+  assert.deepEqual(overheard, []);
+});
+
 test('only those who have not acknowledged a push are reminded of it', async () => {
   const { instructor, ada, ben, cy, rooms } = await classInRooms();
   const push = await sendPush(instructor, [rooms[0]], { body: 'Page 12' });
