@@ -21,6 +21,11 @@ video.mirrored {
   transform: scaleX(-1);
 }
 
+/* One's own whole screen holds its own picture, which would otherwise repeat without end. */
+video.dimmed {
+  filter: brightness(0.25);
+}
+
 /* Android shows a play button until the first frame. */
 video:not(.painting) {
   opacity: 0;

@@ -5,10 +5,6 @@ import { tellApp } from './bridge.js';
 // A picture whose shape is further than this from its tile's would lose too much to cropping.
 const MOST_CROPPING = 2;
 
-/** A whole screen that showed its own picture would repeat it without end, for everyone. */
-const wouldShowItself = (track, own) =>
-  track === own.screen && track.getSettings().displaySurface === 'monitor';
-
 /** Paints video in the app's rectangles, and plays voices. */
 export function createPlayback() {
   /** `own` holds tracks by source, and `received` by stream key. */
@@ -64,8 +60,10 @@ export function createPlayback() {
 
   function place(player, tile, order) {
     const { element, track } = Object.assign(player, { tile });
-    const facesAway = track.getSettings().facingMode === 'environment';
+    const { facingMode, displaySurface } = track.getSettings();
+    const facesAway = facingMode === 'environment';
     element.classList.toggle('mirrored', track === scene.own.camera && !facesAway);
+    element.classList.toggle('dimmed', displaySurface === 'monitor');
     Object.assign(element.style, {
       left: `${tile.x}px`,
       top: `${tile.y}px`,
@@ -85,7 +83,7 @@ export function createPlayback() {
     layout.tiles.forEach((tile, order) => {
       const key = streamKey(tile);
       const track = tile.userId === layout.selfId ? own[tile.source] : received.get(key);
-      if (track && !wouldShowItself(track, own)) wanted.set(key, { track, tile, order });
+      if (track) wanted.set(key, { track, tile, order });
     });
 
     for (const [key, { element, track }] of players) {

@@ -28,8 +28,8 @@ const NAMES_LISTED = 3;
 /** They move to a line of their own together, so a phone keeps its width for the words. */
 function TwoActions({ main, other }) {
   return (
-    <Row>
-      <Button compact kind="quiet" style={styles.other} {...other} />
+    <Row style={styles.actions}>
+      <Button compact kind="quiet" {...other} />
       <Button compact {...main} />
     </Row>
   );
@@ -156,4 +156,6 @@ export function VideoNotices() {
   );
 }
 
-const styles = StyleSheet.create({ other: { minWidth: 112 } });
+const styles = StyleSheet.create({
+  actions: { flexBasis: 300, flexShrink: 1, justifyContent: 'flex-end' },
+});
