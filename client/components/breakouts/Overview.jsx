@@ -7,6 +7,7 @@ import { Row } from '@/components/Stack';
 import { SPACE, TARGET } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
 import { useOpenRooms } from '@/stores/breakouts';
+import { CONCERNS } from '#rules/attention.js';
 
 const NUMBERED = /^Room (\d+)$/;
 const TILE_WIDTHS = { roomy: 130, named: 110, numbered: TARGET + 4 };
@@ -41,8 +42,8 @@ export function Overview({ concerns }) {
         ))}
       {columns > 0 && size !== 'roomy' && (
         <Row wrap aria-hidden gap="tight" style={styles.legend}>
-          {Object.values(FLAGS).map((flag) => (
-            <Badge key={flag.label} {...flag} />
+          {CONCERNS.map((concern) => (
+            <Badge key={concern} {...FLAGS[concern]} />
           ))}
         </Row>
       )}

@@ -17,6 +17,10 @@ import { themed, useColors } from '@/hooks/useTheme';
 import { useIsRoomSelected, useRoom } from '@/stores/breakouts';
 import { useTalk } from '@/stores/talk';
 
+// Too fleeting to be worth reading out, so it has no label.
+const SPEAKING = { icon: 'mic', color: 'success' };
+const SILENT = { icon: 'mic-outline', color: 'muted' };
+
 /** What else is going on in a room, as `{ icon, label }`s with the most telling first. */
 function useSigns(room) {
   const selected = useIsRoomSelected(room.id);
@@ -29,8 +33,7 @@ function useSigns(room) {
     selected && { icon: 'checkbox', label: 'Selected' },
     handRaised && { icon: 'hand-left', label: 'Hand raised' },
     visited && { icon: 'school', label: 'Staff here' },
-    // Too fleeting to be worth reading out.
-    speaking && { icon: 'mic', color: 'success' },
+    speaking && SPEAKING,
   ].filter(Boolean);
 }
 
@@ -71,18 +74,23 @@ function RoomyFace({ title, room, flag, signs, work }) {
         <Text variant="strong" color="berry" numberOfLines={1} style={styles.fill}>
           {title}
         </Text>
-        <Signs signs={signs} />
+        <Signs signs={signs.filter((sign) => sign !== SPEAKING)} />
       </Row>
       <Row style={styles.status}>
         {flag ? (
           <Badge {...flag} />
         ) : (
-          <Text variant="secondary" color="muted" numberOfLines={1} style={styles.fill}>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
             {work ? submittedText(work) : headcountOf(room.members)}
           </Text>
         )}
       </Row>
-      {measured && <TalkBar room={room} />}
+      {measured && (
+        <Row gap="tight">
+          <Signs signs={[signs.includes(SPEAKING) ? SPEAKING : SILENT]} />
+          <TalkBar room={room} style={styles.fill} />
+        </Row>
+      )}
     </View>
   );
 }

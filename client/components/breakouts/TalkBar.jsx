@@ -9,7 +9,7 @@ import { clockText } from '@/utils/wording';
 import { DOMINANCE, talkMsOf } from '#rules/attention.js';
 import { SECOND } from '#rules/limits.js';
 
-const SHARE_FOR_INITIALS = 0.17;
+const SHARE_FOR_INITIALS = 0.2;
 
 /** By place in the room, so that neighbours on its talk bar differ. */
 export const memberFill = (members, member) =>

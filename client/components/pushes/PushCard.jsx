@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { Linking } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { LinkButtons } from '@/components/LinkButtons';
 import { FileRow } from '@/components/pushes/FileRow';
 import { KIND_ICONS } from '@/components/pushes/kinds';
 import { PushReceipts } from '@/components/pushes/PushReceipts';
@@ -11,11 +11,9 @@ import { Text } from '@/components/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useChange } from '@/hooks/useResource';
 import { themed } from '@/hooks/useTheme';
-import { showFailure } from '@/services/feedback';
 import { downloadFile } from '@/services/files';
 import { whenText } from '@/utils/wording';
 import { sizeText } from '#rules/files.js';
-import { linksIn } from '#rules/pushes.js';
 
 function PushedFile({ push: { fileUrl, fileName, fileSize } }) {
   const download = useChange(() => downloadFile(fileUrl, fileName));
@@ -50,16 +48,7 @@ export const PushCard = memo(function PushCard({ push, onOpenActivity }) {
       {push.body !== '' && (
         <Text selectable>{push.activityId ? `Activity: ${push.body}` : push.body}</Text>
       )}
-      {linksIn(push.body).map(({ url, site }) => (
-        <Button
-          key={url}
-          compact
-          kind="quiet"
-          icon="open-outline"
-          label={`Open ${site}`}
-          onPress={() => Linking.openURL(url).catch(showFailure)}
-        />
-      ))}
+      <LinkButtons text={push.body} />
       {push.fileUrl && <PushedFile push={push} />}
       {push.activityId && onOpenActivity && (
         <Button compact label="Open activity" onPress={() => onOpenActivity(push.activityId)} />
