@@ -23,6 +23,9 @@ async function repairGlobalInstall(env) {
   process.exitCode = await runVisibly(['npm', 'install', ...options], { cwd });
 }
 
+// npm hands this option of a global install down, and then refuses it in the installs run here.
+delete process.env.npm_config_allow_scripts;
+
 // A build starts `npm ci` when packages are missing, and that runs this script too.
 if (process.env.npm_command !== 'ci') await import('./build.js');
 await repairGlobalInstall(process.env);
