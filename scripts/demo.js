@@ -14,19 +14,21 @@ Your class is waiting. Open this link to teach it:
 
   ${instructorLink}
 
-Things to try:
-  1. Admit those in the lobby. The unverified guest can only watch.
-  2. Turn on your camera, answer the chat, and call on a raised hand.
-  3. Open breakout rooms. Soon one of them will ask for help.
-  4. Tick two rooms, send them a message or a file, and watch the receipts.
-  5. Send the quiz "${quizTitle}" to some rooms, and watch their progress.
-  6. Close the rooms, end the class, and open the gradebook and the attendance.
+The tour takes five minutes. Press "Enter class", then use the bar at the bottom:
+  1. Lobby      Admit everyone. Yusuf is unverified, so he can only watch.
+  2. Camera     You are on the podium, with two TAs at the front of the class.
+  3. People     Call on a raised hand. The answer comes in Chat.
+  4. Rooms      Open the rooms. One soon asks for help: look in on it, or join it.
+  5.            Tick two rooms, send them a message or a file, and see it delivered.
+  6.            Send every room the activity "${quizTitle}", and watch them work.
+  7.            Close all. Everyone is back after a minute's countdown.
+  8. End class  See attendance, then the course's Gradebook, with yesterday's class.
 
 To see a student's side as well, open this in a private window and admit them:
 
   ${studentLink}
 
-Simulated students have no camera or voice, so their rooms show as quiet.
+Simulated people have no camera or voice, so their rooms show as quiet.
 Press Ctrl-C to stop. Everything in the demo is then deleted.`;
 
 /** Only for someone at a desktop. The link is printed in any case. */

@@ -41,7 +41,7 @@ const LINES = {
 /** The chance of each thing at each turn. A student takes a turn about every 20 seconds. */
 const HABITS = {
   main: { chat: 0.04, raiseHand: 0.015, lowerHand: 0.1, askHelp: 0 },
-  breakout: { chat: 0.2, raiseHand: 0.02, lowerHand: 0.3, askHelp: 0.01 },
+  breakout: { chat: 0.3, raiseHand: 0.02, lowerHand: 0.3, askHelp: 0.01 },
 };
 const REPLY_CHANCE = 0.15;
 
@@ -59,11 +59,12 @@ export class SimulatedStudent {
   /**
    * `speed` divides every wait. `recall(question)` gives the indexes of the options that they have
    * learnt are right, if they have. Someone `outspoken` always answers staff, and asks for help in
-   * every breakout room. `onProblem` hears of anything that should not have failed.
+   * every breakout room; someone `silent` never speaks up. `onProblem` hears of anything that should
+   * not have failed.
    */
-  constructor(person, { speed = 1, recall = () => undefined, outspoken = false, onProblem }) {
+  constructor(person, { speed = 1, recall = () => undefined, outspoken, silent, onProblem }) {
     const skill = 0.55 + 0.4 * Math.random();
-    Object.assign(this, { person, speed, recall, outspoken, onProblem, skill });
+    Object.assign(this, { person, speed, recall, outspoken, silent, onProblem, skill });
   }
 
   /** Knocks at a class, and then takes part in it and in the course's later ones until `stop()`. */
@@ -82,7 +83,7 @@ export class SimulatedStudent {
       this.person.socket.on(name, (payload) => this.#attempt(() => react(payload)));
     }
     await this.#enter(sessionId);
-    if (this.person.user.verified) this.#attempt(() => this.#takeTurns());
+    if (!this.silent) this.#attempt(() => this.#takeTurns());
   }
 
   async stop() {
@@ -143,7 +144,7 @@ export class SimulatedStudent {
   }
 
   async #reply({ role }) {
-    if (!isStaff(role) || !this.person.user.verified) return;
+    if (!isStaff(role) || this.silent) return;
     if (!this.outspoken && Math.random() > REPLY_CHANCE) return;
     await this.#wait(2, 7);
     await this.person.say(anyOf(LINES.toStaff));

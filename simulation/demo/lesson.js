@@ -6,8 +6,9 @@ import { SimulatedStudent } from '../student.js';
 import { QUIZ, recall } from './quizzes.js';
 import { teachYesterday } from './yesterday.js';
 
-const NAMES = `Amara Bao Carlos Dalia Emeka Freya Gil Hana Idris Jun Kavya Luca Mei Noor Oskar
+const NAMES = `Amara Anton Carlos Dalia Emeka Freya Gil Hana Idris Jun Kavya Luca Mei Noor Oskar
   Priya Quinn Rafael Sofia Tariq Uma Viktor Wanjiru`.split(/\s+/);
+const ASSISTANTS = ['Xenia', 'Zane'];
 const MEMBERS_IN_LOBBY = 4;
 
 const simulated = (name) => `${name} (simulated)`;
@@ -28,13 +29,13 @@ async function startTalking(students) {
 
 /**
  * A course with yesterday's records, and a live class that only lacks its instructor: a draft quiz,
- * and 24 simulated people, of whom a few and one unverified guest still wait in the lobby.
+ * two TAs, and 24 students, of whom a few and one unverified guest still wait in the lobby.
  * `ownStudent` is an account for a real person. `advance(ms)` moves the server's clock.
  */
 export async function stageLesson({ school, advance }, options) {
   await advance(-DAY);
   const instructor = await school.signUp('Demo Instructor', 'instructor@demo.example');
-  const course = await instructor.post('/courses', { title: 'Biology 101 (demo)', term: 'Demo' });
+  const course = await instructor.post('/courses', { title: 'Biology 101 (demo)', term: 'Spring' });
   async function enrol(displayName, mailName) {
     const student = await school.signUp(displayName, `${mailName.toLowerCase()}@demo.example`);
     await student.post('/courses/join', { joinCode: course.joinCode });
@@ -47,10 +48,15 @@ export async function stageLesson({ school, advance }, options) {
   const quiz = await createQuiz({ instructor, course }, QUIZ);
   const session = await instructor.post(`/courses/${course.id}/sessions`, { durationMin: 60 });
 
-  const people = [...members, await school.guest(simulated('Yusuf'))];
-  const cast = people.map(
-    (person, place) => new SimulatedStudent(person, { recall, outspoken: place === 0, ...options }),
+  const assistants = await Promise.all(
+    ASSISTANTS.map((name) => school.appoint({ course, instructor }, simulated(name), 'ta')),
   );
+  const guest = await school.guest(simulated('Yusuf'));
+  const play = (person, traits) => new SimulatedStudent(person, { recall, ...traits, ...options });
+  const cast = [
+    ...members.map((person, place) => play(person, { outspoken: place === 0 })),
+    ...[...assistants, guest].map((person) => play(person, { silent: true })),
+  ];
   await Promise.all(cast.map((student) => student.attend(session.id)));
 
   await instructor.connect();

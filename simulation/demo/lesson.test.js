@@ -28,7 +28,7 @@ test("the demo's students take part in a whole lesson, and come to the next", as
 
   const { people, lobby } = await instructor.enter(session.id);
   const labelled = [...people, ...lobby].filter(({ name }) => name.endsWith('(simulated)'));
-  assert.equal(labelled.length, 24);
+  assert.equal(labelled.length, 26);
   assert.deepEqual(lobby.map((one) => one.verified).sort(), [false, true, true, true, true]);
 
   const chat = heardBy(instructor, CLASS_EVENTS.chat);
@@ -61,8 +61,8 @@ test("the demo's students take part in a whole lesson, and come to the next", as
   await eventually(() => assert.ok(instructor.socket.disconnected));
   await instructor.enter();
   await eventually(async () => {
-    assert.equal(server.services.io.sockets.sockets.size, 25);
-    assert.equal((await instructor.snapshot()).people.length, 25);
+    assert.equal(server.services.io.sockets.sockets.size, 27);
+    assert.equal((await instructor.snapshot()).people.length, 27);
   });
 
   await instructor.post(`/sessions/${session.id}/end`);
