@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const PATIENCE_MS = 20_000;
 
 /** Retries `check` until it stops throwing, and returns what it gives. */
-export async function eventually(check) {
-  const giveUpAt = Date.now() + PATIENCE_MS;
+export async function eventually(check, patienceMs = PATIENCE_MS) {
+  const giveUpAt = Date.now() + patienceMs;
   for (;;) {
     try {
       return await check();
