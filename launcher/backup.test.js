@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFile, writeFile } from 'node:fs/promises';
+import { chown, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 
 import { processesIn, runCli, trialSettings } from '../testing/command.js';
 import { throwawayFolder } from '../testing/folders.js';
+import { clusterIn } from './postgres.js';
+import { isRoot } from './programs.js';
 
 const backups = await throwawayFolder();
 const [whileRunning, whileStopped] = ['running', 'stopped'].map((name) => path.join(backups, name));
@@ -47,5 +49,12 @@ test('backups', async (t) => {
     await expectExit(1, /is not empty/, original, ['backup', whileRunning]);
     await expectExit(1, /is not a backup/, await trialSettings(), ['restore', backups]);
     await expectExit(1, /holds no database/, await trialSettings(), ['backup', `${backups}/none`]);
+  });
+
+  await t.test("never take a database from the server's user", { skip: !isRoot() }, async () => {
+    const [cluster, serviceUser] = [clusterIn(original.DATA_DIR), 4321];
+    await chown(cluster, serviceUser, serviceUser);
+    await expectExit(1, /belongs to another user/, original, ['backup', `${backups}/as-root`]);
+    assert.equal((await stat(cluster)).uid, serviceUser);
   });
 });

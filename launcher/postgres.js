@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, realpathSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -114,6 +114,20 @@ async function createCluster(programs, cluster) {
   await rename(unfinished, cluster);
 }
 
+/** Root takes over only a cluster of its own: another user's server could not open it afterwards. */
+async function adoptCluster(dataDir) {
+  const cluster = clusterIn(dataDir);
+  const owners = [process.getuid()];
+  if (isRoot()) owners.push(Number(await prepare(['id', '-u', 'postgres'])));
+  if (!owners.includes(statSync(cluster).uid)) {
+    throw new SetupProblem(
+      `The database in ${dataDir} belongs to another user. ` +
+        'Run this as that user, or first make the folder yours with chown -R.',
+    );
+  }
+  if (isRoot()) await prepare(['chown', '-R', 'postgres:', cluster]);
+}
+
 /** Only this user can enter the socket's folder, which is what keeps others out of the database. */
 async function createSocketDir(dataDir) {
   const folder = `${clusterIn(dataDir)}.socket`;
@@ -131,7 +145,7 @@ export async function startPostgres(dataDir, report, tuning = []) {
   if (!programs) throw new SetupProblem('Install PostgreSQL, or set DATABASE_URL.');
   const cluster = clusterIn(dataDir);
   if (!existsSync(cluster)) await createCluster(programs, cluster);
-  else if (isRoot()) await prepare(['chown', '-R', 'postgres:', cluster]);
+  else await adoptCluster(dataDir);
   await clearLeftovers(dataDir);
 
   const socketDir = await createSocketDir(dataDir);

@@ -6,6 +6,7 @@ import { stopWithNpm, untilStopSignal } from './signals.js';
 import { COMPILER, JANUS, POSTGRES } from './systemPackages.js';
 
 const STOP_LIMIT_MS = 20_000;
+const SECURE_ORIGIN = /^https:|^http:\/\/(localhost|127\.0\.0\.1)(:|$)/;
 
 function needsOf({ sharedDatabase, janus }) {
   const required = sharedDatabase ? [] : [POSTGRES];
@@ -34,6 +35,9 @@ export async function serve(env) {
 
   console.log(`\nVirtual Classroom is ready at ${settings.publicUrl}`);
   if (env.PUBLIC_URL) console.log(`It listens on ${settings.host}, port ${settings.port}.`);
+  if (!SECURE_ORIGIN.test(settings.publicUrl)) {
+    console.log('Browsers will refuse cameras, microphones and passkeys until that is https.');
+  }
   if (!settings.smtpUrl) console.log('No mail is sent: sign-in codes appear here.');
   console.log(`Its data is in ${settings.dataDir}. Press Ctrl-C to stop.`);
 
