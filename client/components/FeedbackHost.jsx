@@ -1,4 +1,4 @@
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -6,6 +6,7 @@ import { AboveSheets } from '@/components/AboveSheets';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { Overlay } from '@/components/Overlay';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
@@ -15,13 +16,7 @@ import { useQuestion } from '@/services/feedback';
 function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer }) {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay title={title} onClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
         <Stack style={styles.dialog}>
           <Icon
@@ -52,7 +47,7 @@ function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', danger
           </Row>
         </Stack>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
+import { Overlay } from '@/components/Overlay';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, ROOMY_HEIGHT, SHADOW, SPACE, WIDTHS } from '@/constants/theme';
@@ -19,13 +20,7 @@ export function Sheet({ title, onClose, footer, pinsFooter, children }) {
   const pinned = Boolean(footer) && (pinsFooter || height >= ROOMY_HEIGHT);
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
         <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
           <Row style={styles.header}>
@@ -41,7 +36,7 @@ export function Sheet({ title, onClose, footer, pinsFooter, children }) {
           {pinned && <Stack style={styles.footer}>{footer}</Stack>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
