@@ -196,6 +196,11 @@ test('a linked meeting keeps the podium for the platform, and its holder leads t
   }
 });
 
+test("the strip stays beside the podium above a small phone's panel", () => {
+  const layout = arrangeStage(roomOf({ staff: 3, students: 30 }), { width: 320, height: 120 });
+  assert.deepEqual(idsAt('strip', layout), ['1', '2', '3']);
+});
+
 test('above an open panel, a called-on student joins the front of class', () => {
   const room = roomOf({ staff: 1, students: 30, marks: { 20: { calledOnAt: new Date(0) } } });
   const layout = arrangeStage(room, { width: 390, height: 190 });

@@ -24,6 +24,7 @@ const FRONT_SHARES = {
 
 const clamp = (value, least, most) => Math.max(least, Math.min(value, most));
 const holds = (area, size) => area.width >= size.width && area.height >= size.height;
+const isTappable = ({ width, height }) => Math.min(width, height) >= SMALLEST_TILE;
 const howManyFit = (length, each) => Math.max(1, Math.floor((length + GAP) / (each + GAP)));
 const lengthOf = (count, each) => count * (each + GAP) - GAP;
 const shareOf = (length, count) => (length + GAP) / count - GAP;
@@ -63,7 +64,8 @@ export function packTiles(area, count, { narrowest, tallest = Infinity, centered
     return { columns, rows, width, height: Math.floor(Math.min(down, across / narrowest)) };
   });
   const [{ columns, rows, width, height }] = options.sort(
-    (a, b) => b.width * b.height - a.width * a.height || a.rows - b.rows,
+    (a, b) =>
+      isTappable(b) - isTappable(a) || b.width * b.height - a.width * a.height || a.rows - b.rows,
   );
   const indent = (spare) => (centered ? Math.floor(spare / 2) : 0);
   return options.map((_, index) => {
@@ -114,8 +116,7 @@ export function divideFront(front, count) {
     const [stripLabel, seats] = cutTop(band, STRIP_LABEL_HEIGHT, 0);
     const narrowest = count > 2 ? 0.7 : 1.2;
     const strip = packTiles(seats, count, { narrowest, tallest: tallestBeside(podium) });
-    const tappable = holds(strip[0], { width: SMALLEST_TILE, height: SMALLEST_TILE });
-    if (tappable && canHoldPodium(podium)) return { podium, stripLabel, strip };
+    if (isTappable(strip[0]) && canHoldPodium(podium)) return { podium, stripLabel, strip };
   }
   return podiumAlone;
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Modal, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 
 import { MeetingLayer } from '@/components/conference/MeetingLayer';
@@ -22,6 +23,7 @@ import { toApp, toPage } from '#rules/bridge.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { VIDEO_EVENTS } from '#rules/media.js';
 
+jest.useFakeTimers();
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -33,7 +35,18 @@ const tilesIn = (place) =>
     .getAllByLabelText(/, (muted|microphone on)/)
     .map((tile) => tile.props['aria-label'] ?? tile.props.accessibilityLabel);
 
-beforeEach(() => notificationAsync.mockClear());
+const UPRIGHT = { width: 390, height: 844, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
+const SIDEWAYS = { width: 844, height: 390, insets: { top: 0, right: 47, bottom: 21, left: 47 } };
+
+function holdPhone({ insets, ...size }) {
+  useSafeAreaInsets.mockReturnValue(insets);
+  Dimensions.set({ window: { ...size, scale: 3, fontScale: 1 } });
+}
+
+beforeEach(() => {
+  notificationAsync.mockClear();
+  holdPhone(UPRIGHT);
+});
 
 test("in a class of 1,000, one person's change redraws one tile", async () => {
   const drawn = jest.spyOn(tileFaces, 'TileFace');
@@ -172,12 +185,23 @@ test('a message that fails stays with Retry, and is sent again as the same messa
   expect(screen.queryByText(/Not sent/)).toBeNull();
 });
 
-test('the control bar gives its room to the keyboard', async () => {
+test('the controls keep clear of the home bar, and of the notch when the phone is turned', async () => {
+  await renderClassroom(snapshotFor(student));
+  expect(screen.getByLabelText('Class controls')).toHaveStyle({ paddingBottom: 34 });
+  await settle(() => holdPhone(SIDEWAYS));
+  expect(screen.getByLabelText('Class controls')).toHaveStyle({ paddingRight: 47 });
+});
+
+test('the control bar gives its room to the keyboard, and sideways so does the header', async () => {
   await renderClassroom(snapshotFor(student));
   await press('Chat');
   const keyboard = { endCoordinates: { screenY: 500, height: 344 } };
   await settle(() => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
   expect(screen.queryByLabelText('Class controls')).toBeNull();
+  expect(button('Leave')).toBeOnTheScreen();
+  await settle(() => holdPhone(SIDEWAYS));
+  expect(screen.queryByText('Leave')).toBeNull();
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   await settle(() => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
   expect(screen.getByLabelText('Class controls')).toBeOnTheScreen();
 });

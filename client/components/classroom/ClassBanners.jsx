@@ -59,7 +59,8 @@ export function ClassBanners({ inside, style }) {
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, flexShrink: 0, maxHeight: '38%', marginBottom: GAP },
   inside: { marginHorizontal: SPACE.small },
-  banners: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: GAP },
+  // Later banners join from the left, so that the buttons of the first stay where they are.
+  banners: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'flex-start', gap: GAP },
   filled: { flexGrow: 1, flexShrink: 1, flexBasis: 370, maxWidth: '100%', gap: GAP },
   vacant: { position: 'absolute', width: '100%', opacity: 0 },
 });

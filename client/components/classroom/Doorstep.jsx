@@ -17,7 +17,7 @@ import { whenText } from '@/utils/wording';
 
 const WORDS = {
   door: ['Ready to join?', 'Nobody sees or hears you until you enter.'],
-  waiting: ['Waiting to be let in', 'Staff can see that you are here. The class opens by itself.'],
+  waiting: ['Waiting to be let in', 'You enter as soon as staff admit you.'],
   early: ['The class has not started', 'Stay here to keep your place in the lobby.'],
   earlyStaff: ['The class has not started', 'Students wait in the lobby until you start it.'],
 };
@@ -48,7 +48,10 @@ export function Doorstep({ phase, session }) {
   const [title, detail] = WORDS[mayStart ? 'earlyStaff' : phase];
   return (
     <Stack grow>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.content, !verified && styles.wordsOnly]}
+      >
         <Stack gap="tight" role="status">
           <Row>
             {phase !== 'door' && !mayStart && (
@@ -81,5 +84,6 @@ export function Doorstep({ phase, session }) {
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.small },
   title: { flexShrink: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.large },
+  content: { gap: SPACE.large },
+  wordsOnly: { flexGrow: 1, justifyContent: 'center' },
 });

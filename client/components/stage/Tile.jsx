@@ -33,7 +33,7 @@ function roleTag(person, place, { width }) {
   if (role === 'student') return null;
   const [fill, text] = [ROLE_FILLS[role] ?? 'neutralFill', standingText(person)];
   if (place === 'podium') {
-    return { fill, icon: 'easel', text: width >= 280 ? `Podium · ${text}` : 'Podium' };
+    return { fill, icon: 'easel', text: width >= 480 ? `Podium · ${text}` : 'Podium' };
   }
   if (role === 'instructor' && width < 130) return { fill, icon: 'school' };
   return !role && width < TINY_BELOW ? { fill, icon: 'person-outline' } : { fill, text };
@@ -52,7 +52,7 @@ function PersonTile({ person, place, source, handPlace, rect }) {
   const voice = useVoice(person);
   const scale = scaleOf(rect);
   const [large, edge] = [scale === 'large', EDGES[scale]];
-  const role = source === 'camera' && roleTag(person, place, rect);
+  const role = source === 'camera' && place !== 'inset' && roleTag(person, place, rect);
   const turn = turnTag(person, handPlace);
   // A tiny tile needs its whole bottom line for the name.
   const [left, right] = scale === 'tiny' ? [VOICES[voice], turn ?? role] : [role, turn];
@@ -70,6 +70,7 @@ function PersonTile({ person, place, source, handPlace, rect }) {
   return (
     <TileFace
       {...{ userId, name, source, rect }}
+      own={own}
       aria-label={description.filter(Boolean).join(', ')}
       ring={voice === 'speaking' ? 'speaking' : calledOnAt && 'featured'}
       onPress={manageable ? () => openPanel('people', { userId }) : undefined}

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { placed } from '@/components/stage/placed';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { useHasVideo } from '@/stores/conference';
 import { personFill } from '@/utils/people';
 
-const HALO_FROM = 150;
+const ROOMY_FROM = 150;
 const HALO_RINGS = [1.36, 1.76];
 
 /** On a large tile, rings of the person's colour keep the avatar from looking lost. */
@@ -24,7 +25,7 @@ function Portrait({ userId, name, side }) {
   });
   return (
     <>
-      {side >= HALO_FROM &&
+      {side >= ROOMY_FROM &&
         HALO_RINGS.map((scale) => <View key={scale} style={[styles.halo, circle(size * scale)]} />)}
       <Avatar {...{ userId, name, size }} />
     </>
@@ -32,11 +33,12 @@ function Portrait({ userId, name, side }) {
 }
 
 /** A window onto the video beneath it, or an avatar while there is none. */
-export function TileFace({ userId, name, source, rect, ring, children, ...props }) {
+export function TileFace({ userId, name, own, source, rect, ring, children, ...props }) {
   const styles = useStyles();
   const hasVideo = useHasVideo(userId, source);
   const side = Math.min(rect.width, rect.height);
   const corners = { borderRadius: Math.min(RADIUS.card, side / 6) };
+  const nameIsClose = side < 110 && rect.width > 84;
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface
@@ -45,19 +47,27 @@ export function TileFace({ userId, name, source, rect, ring, children, ...props 
       style={[placed(rect), corners]}
       {...props}
     >
-      {!hasVideo && (
+      {!hasVideo && source === 'camera' && (
         <View
           style={[
             styles.cover,
+            styles.centered,
             styles.ground,
             corners,
-            side < 110 && rect.width > 84 && styles.aboveName,
+            nameIsClose && styles.aboveName,
           ]}
         >
-          {source === 'screen' ? (
-            <Icon name="desktop-outline" size={side / 4} color="onFillMuted" />
-          ) : (
-            <Portrait {...{ userId, name, side }} />
+          <Portrait {...{ userId, name, side }} />
+        </View>
+      )}
+      {!hasVideo && source === 'screen' && (
+        // It has no ground, which would hide the presenter's camera beneath it.
+        <View style={[styles.cover, styles.centered, styles.plain, corners]}>
+          <Icon name="desktop-outline" size={Math.min(side / 4, 72)} color="onFillMuted" />
+          {side >= ROOMY_FROM && (
+            <Text variant="strong" color="onFill" centered>
+              {own ? 'You are sharing your screen' : 'Loading the shared screen…'}
+            </Text>
           )}
         </View>
       )}
@@ -69,7 +79,8 @@ export function TileFace({ userId, name, source, rect, ring, children, ...props 
 
 const useStyles = themed((colors) => ({
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  ground: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tile },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  ground: { backgroundColor: colors.tile },
   halo: { position: 'absolute', opacity: 0.14 },
   aboveName: { paddingBottom: 14 },
   speaking: { borderWidth: 3, borderColor: colors.speaking },
