@@ -17,7 +17,6 @@ import { useClassVisit } from '@/hooks/useClassVisit';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { themed } from '@/hooks/useTheme';
 import { standingIn, useClassroom } from '@/stores/classroom';
-import { viewedRoomId } from '#rules/classroom.js';
 import { can } from '#rules/permissions.js';
 
 const openPanelIn = (state) =>
@@ -31,12 +30,11 @@ export function ClassroomScreen({ route }) {
   const session = useClassroom((state) => state.session);
   const panel = useClassroom(openPanelIn);
   const typing = useKeyboardShown();
-  const visiting = useClassroom(({ me }) => Boolean(me && viewedRoomId(me)));
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const scene = sceneOf(phase);
   const window = { width, height: height - top - bottom };
-  const layout = ARRANGEMENTS[scene](window, { panel, typing, visiting });
+  const layout = ARRANGEMENTS[scene](window, { panel, typing });
   const [inside, onDoorstep] = [scene === 'inClass', scene === 'onDoorstep'];
   const visit = { phase, session, onLeave: leave };
   // The control bar runs under the screen's edge, and keeps its own buttons clear of it.

@@ -63,7 +63,6 @@ export function Doorstep({ phase, session }) {
           </Row>
           <Text color="muted">{detail}</Text>
         </Stack>
-        {mayStart && <EarlyArrivals />}
         {verified ? (
           <DeviceCheck />
         ) : (
@@ -72,6 +71,7 @@ export function Doorstep({ phase, session }) {
             your hand.
           </Text>
         )}
+        {mayStart && <EarlyArrivals />}
       </ScrollView>
       {phase === 'door' && <Button label="Enter class" busy={entering} onPress={enterClass} />}
       {mayStart && (

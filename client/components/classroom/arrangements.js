@@ -8,11 +8,10 @@ const ROOM_FOR_KEYBOARD = 700;
 const HEADER_AND_BAR = 124;
 
 /** The panel keeps its height while banners come and go: the stage gives way to them first. */
-function panelBelow({ width, height }, { panel, visiting, squeezed }) {
-  const asideOnly = panel.wide && !visiting;
-  const stageShare = width >= 600 ? 0.34 : asideOnly ? 0.2 : 0.27;
+function panelBelow({ width, height }, { panel, squeezed }) {
+  const stageShare = width >= 600 ? 0.34 : panel.wide ? 0.23 : 0.27;
   return {
-    stage: { flex: 1, minHeight: asideOnly || squeezed ? 0 : 120 },
+    stage: { flex: 1, minHeight: panel.wide || squeezed ? 0 : 120 },
     panel: {
       height: Math.round((height - HEADER_AND_BAR) * (1 - stageShare)),
       flexShrink: 1,
@@ -33,7 +32,7 @@ const panelBeside = ({ width }, { panel }) => ({
   },
 });
 
-function inClass(window, { panel, typing, visiting }) {
+function inClass(window, { panel, typing }) {
   const { width, height } = window;
   const sideways = width > height && width >= 560;
   const rail = sideways && height < SHORT_SCREEN;
@@ -44,7 +43,7 @@ function inClass(window, { panel, typing, visiting }) {
     ...base,
     squeezed,
     banners: { maxHeight: squeezed ? 0 : '24%' },
-    ...(sideways ? panelBeside : panelBelow)(window, { panel, visiting, squeezed }),
+    ...(sideways ? panelBeside : panelBelow)(window, { panel, squeezed }),
   };
 }
 
@@ -71,7 +70,7 @@ const withoutClass = () => ({
 
 /**
  * Each scene of a visit is the same few views, so that the video is never remounted. Given the
- * window and `{ panel, typing, visiting }`, these give the styles of its `frame`, `banners`, `body`,
+ * window and `{ panel, typing }`, these give the styles of its `frame`, `banners`, `body`,
  * `stage` and `panel`. `squeezed` means that the keyboard leaves room for the panel alone.
  */
 export const ARRANGEMENTS = { inClass, onDoorstep, withoutClass };

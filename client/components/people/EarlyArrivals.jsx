@@ -2,7 +2,7 @@ import { Notice } from '@/components/Notice';
 import { useLobbyQueue } from '@/stores/classroom';
 import { countOf } from '@/utils/wording';
 
-const NAMED = 12;
+const NAMED = 6;
 
 /** Tells staff who is already waiting for a class that has not started. */
 export function EarlyArrivals() {

@@ -60,7 +60,7 @@ export function TileFace({ userId, name, own, source, rect, ring, children, ...p
           <Portrait {...{ userId, name, side }} />
         </View>
       )}
-      {!hasVideo && source === 'screen' && (
+      {(own || !hasVideo) && source === 'screen' && (
         // It has no ground, which would hide the presenter's camera beneath it.
         <View style={[styles.cover, styles.centered, styles.plain, corners]}>
           <Icon name="desktop-outline" size={Math.min(side / 4, 72)} color="onFillMuted" />
