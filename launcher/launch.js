@@ -60,6 +60,9 @@ export async function launch({ env, clock }) {
         janus.push(await startJanus(settings.serverDir, plan, report));
         stops.push(janus.at(-1).stop);
       }
+      if (settings.sharedDatabase) {
+        report('This Janus serves only this server. Several servers need the same JANUS_URLS.');
+      }
       if (!hasNetwork()) report('Video will not connect until this machine is on a network.');
     } catch (error) {
       if (!(error instanceof SetupProblem)) throw error;
