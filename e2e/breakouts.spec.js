@@ -4,6 +4,7 @@ import { HOUR } from '#rules/limits.js';
 
 import { answerQuiz, launchQuiz } from '../simulation/activities.js';
 import { moveToRoom, openRooms } from '../simulation/breakouts.js';
+import { sendPush } from '../simulation/pushes.js';
 import { buttonIn } from './support/accounts.js';
 import { classPath, enterClass, openClassPanel } from './support/classroom.js';
 import { expect, expectAccessible, test, VIEWPORTS } from './support/index.js';
@@ -169,7 +170,10 @@ test('on a phone, a teacher plans rooms by hand, looks in, answers a call for he
   });
 });
 
-test('no news from the rooms moves a card or a button', async ({ product, openAs }) => {
+test('neither news from the rooms nor joining one moves a card or a button', async ({
+  product,
+  openAs,
+}) => {
   const { school } = product;
   const longName = 'Maria-Alejandra Fernández de la Cruz y Villaseñor';
   const live = await school.openClass({ students: [longName, 'Ben', 'Cleo', 'Dev'] });
@@ -182,7 +186,7 @@ test('no news from the rooms moves a card or a button', async ({ product, openAs
   const places = () =>
     panel
       .getByRole('group')
-      .or(panel.getByRole('button', { name: /^(Join|Look in|People in|Send|Close all)/ }))
+      .or(panel.getByRole('button', { name: /^(Join|Leave|Look in|People in|Send|Close all)/ }))
       .filter({ hasNotText: 'Unassigned' })
       .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
   await expect(card(panel, 'Room 2')).toBeInViewport({ ratio: 1 });
@@ -202,5 +206,11 @@ test('no news from the rooms moves a card or a button', async ({ product, openAs
   await expect(card(panel, 'Room 3')).toContainText(/Behind.*Missing: Dev.*0 of 1 submitted/);
   await expect(card(panel, 'Unassigned')).toContainText('1 student');
   await expect(roomBar(teacher)).toContainText('Closing in');
+  expect(await places()).toEqual(before);
+
+  await buttonIn(panel, 'Join Room 1').click();
+  await expect(buttonIn(panel, 'Leave Room 1')).toBeVisible();
+  await sendPush(assistant, [rooms[0]], { body: 'Page 12' });
+  await expect(buttonIn(teacher, 'Open broadcasts')).toBeVisible();
   expect(await places()).toEqual(before);
 });
