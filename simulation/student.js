@@ -47,8 +47,9 @@ const REPLY_CHANCE = 0.15;
 
 const anyOf = (items) => items[Math.floor(Math.random() * items.length)];
 
-/** Staff may close a room or an activity just as a student acts in it. */
-const isOrdinaryRefusal = (error) => [403, 404, 409].includes(error.status);
+/** Staff may close a room or an activity, or the connection may drop, just as a student acts. */
+const isOrdinary = ({ status, message }) =>
+  [403, 404, 409].includes(status) || message === 'socket has been disconnected';
 
 /** Makes a SimulatedPerson act as a student would, knowing only what the server tells students. */
 export class SimulatedStudent {
@@ -95,7 +96,7 @@ export class SimulatedStudent {
   async #attempt(action) {
     if (this.#stopping.signal.aborted) return;
     const task = action().catch((error) => {
-      if (error.name !== 'AbortError' && !isOrdinaryRefusal(error)) this.onProblem(error);
+      if (error.name !== 'AbortError' && !isOrdinary(error)) this.onProblem(error);
     });
     this.#tasks.add(task);
     await task;
