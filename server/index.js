@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import express from 'express';
 import pino from 'pino';
 
+import { createActorFinder } from './core/actor.js';
 import { createBus } from './core/bus.js';
 import { migrate, openDatabase } from './core/database.js';
 import { deadlineRunner } from './core/deadlines.js';
@@ -25,6 +26,7 @@ const systemClock = { now: () => new Date() };
 function createServices(httpServer, settings, clock, log) {
   const services = { settings, clock, log, features };
   services.db = openDatabase(settings.databaseUrl, log);
+  services.findActor = createActorFinder(services);
   services.mailer = createMailer(settings, log);
   services.io = createSocketServer(httpServer, services);
   services.bus = createBus(services);

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { isInClass } from '#rules/classroom.js';
-import { createQueue } from '#rules/queue.js';
 
+import { gathered } from '../core/gathered.js';
 import { SESSION_SQL } from './views.js';
 
 const SEATS_SQL = `select seats.*, display_name, email, verified,
@@ -24,8 +24,10 @@ class Classroom {
 
   #db;
   #notify;
-  #inTurn = createQueue();
-  #waiting = null;
+  #latestRead;
+  #reread = gathered(0, (lists) =>
+    this.#read(this.session && lists.every(Boolean) ? [...new Set(lists.flat())] : null),
+  );
 
   constructor(id, db, notify) {
     this.id = id;
@@ -47,22 +49,13 @@ class Classroom {
 
   /** Rereads these people, or everyone. Requests made during one read share the next. */
   refresh(userIds) {
-    if (!this.#waiting) {
-      const batch = { everyone: this.session === null, userIds: new Set() };
-      batch.done = this.#inTurn(() => {
-        this.#waiting = null;
-        return this.#read(batch.everyone ? null : [...batch.userIds]);
-      });
-      this.#waiting = batch;
-    }
-    if (userIds) userIds.forEach((userId) => this.#waiting.userIds.add(userId));
-    else this.#waiting.everyone = true;
-    return this.#waiting.done;
+    this.#latestRead = this.#reread(userIds);
+    return this.#latestRead;
   }
 
   /** Resolves once every change announced so far has been read. */
   settled() {
-    return this.session ? this.#inTurn(() => {}) : this.refresh();
+    return this.session ? this.#latestRead.catch(() => {}) : this.refresh();
   }
 
   async #read(userIds) {

@@ -4,7 +4,6 @@ import { aboutSession, flag, id } from '#rules/fields.js';
 import { MEDIA_LIMITS, MEDIA_RATES, VIDEO_EVENTS } from '#rules/media.js';
 import { refusal } from '#rules/permissions.js';
 
-import { findActor } from '../core/actor.js';
 import { conflict, notAllowed } from '../core/errors.js';
 import { event } from '../core/operations.js';
 import { hashSecret, randomSecret } from '../core/secrets.js';
@@ -47,7 +46,7 @@ export async function redeemTicket(services, ticket, socketId) {
   if (!redeemed) throw notAllowed('unauthenticated', 'Open this class from the app.');
 
   const { sessionId, tokenHash, deviceId } = redeemed;
-  const actor = await findActor(services, tokenHash, 'sessionId', sessionId);
+  const actor = await services.findActor(tokenHash, 'sessionId', sessionId);
   const reason = refusal('watch', actor);
   if (reason) throw notAllowed(reason);
 

@@ -48,7 +48,13 @@ function querier(connection) {
 
 /** `rows(sql, values)`, `row(sql, values)` and `transaction(work)`, with camelCase columns. */
 export function openDatabase(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    // A connection that died without a word must not hold up those waiting their turn.
+    query_timeout: 30_000,
+  });
   const noteLoss = (error) => log.warn(`A database connection was lost: ${error.message}`);
   pool.on('error', noteLoss);
 

@@ -5,7 +5,7 @@ import { id } from '#rules/fields.js';
 import { RATES } from '#rules/limits.js';
 import { CAPABILITIES, refusal } from '#rules/permissions.js';
 
-import { findActor, SCOPES } from './actor.js';
+import { SCOPES } from './actor.js';
 import { invalid, notAllowed, notFound, tooFast } from './errors.js';
 
 function operation(name, definition) {
@@ -42,7 +42,7 @@ export function parse(schema, input) {
   }
 }
 
-const subjectIdField = id();
+const SUBJECT_IDS = new Map(Object.keys(SCOPES).map((scope) => [scope, id().label(scope)]));
 
 /** Returns `perform(operation, request)`: the checks that every message passes, then its handler. */
 export function createGate(services) {
@@ -60,8 +60,8 @@ export function createGate(services) {
   }
 
   async function authorise({ capability, scope }, tokenHash, raw) {
-    const subjectId = scope && parse(subjectIdField.label(scope), raw[scope]);
-    const actor = tokenHash && (await findActor(services, tokenHash, scope, subjectId));
+    const subjectId = scope && parse(SUBJECT_IDS.get(scope), raw[scope]);
+    const actor = tokenHash && (await services.findActor(tokenHash, scope, subjectId));
     if (actor && scope && !actor.courseId) {
       throw notFound(`That ${SCOPES[scope].noun} does not exist.`);
     }

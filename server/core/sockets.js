@@ -3,7 +3,6 @@ import { Server } from 'socket.io';
 import { LIMITS, SECOND } from '#rules/limits.js';
 import { createQueue } from '#rules/queue.js';
 
-import { findActor } from './actor.js';
 import { channels } from './channels.js';
 import { explain, notAllowed, notFound } from './errors.js';
 import { hashSecret } from './secrets.js';
@@ -56,7 +55,7 @@ export function mountEvents(events, perform, services) {
   async function identify(socket) {
     const { token } = socket.handshake.auth;
     const tokenHash = typeof token === 'string' && hashSecret(token);
-    const actor = tokenHash && (await findActor(services, tokenHash));
+    const actor = tokenHash && (await services.findActor(tokenHash));
     if (!actor) throw notAllowed('unauthenticated');
     return { userId: actor.userId, tokenHash };
   }

@@ -1,7 +1,7 @@
 import { acknowledgementSchema, PUSH_EVENTS } from '#rules/pushes.js';
 
+import { gathered } from '../core/gathered.js';
 import { event } from '../core/operations.js';
-import { gathered } from './gathered.js';
 import { announceReceipts } from './receiptFeed.js';
 
 const GATHER_MS = 10;

@@ -1,7 +1,7 @@
 import { PUSH_EVENTS } from '#rules/pushes.js';
 
 import { channels } from '../core/channels.js';
-import { gathered } from './gathered.js';
+import { gathered } from '../core/gathered.js';
 import { readSent } from './views.js';
 
 const CHANGED = 'push:receipts-changed';

@@ -4,22 +4,23 @@ import { createQueue } from '#rules/queue.js';
 
 /**
  * Returns `add(item)`. Items added within `gatherMs`, or while the batch before is being handled,
- * go to `handle(items)` together. `add` settles as its item's batch does.
+ * go to `handle(items)` together. `add` settles as its item's batch does, with what `handle` gave
+ * in its item's place, if that was a list.
  */
 export function gathered(gatherMs, handle) {
   const inTurn = createQueue();
   let open = null;
-  return (item) => {
+  return async (item) => {
     if (!open) {
       const items = [];
       const done = inTurn(async () => {
-        await sleep(gatherMs);
+        if (gatherMs > 0) await sleep(gatherMs);
         open = null;
-        await handle(items);
+        return handle(items);
       });
       open = { items, done };
     }
-    open.items.push(item);
-    return open.done;
+    const place = open.items.push(item) - 1;
+    return (await open.done)?.[place];
   };
 }
