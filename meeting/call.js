@@ -1,9 +1,8 @@
-import { io } from 'socket.io-client';
-
-import { MEDIA_EVENTS, MEDIA_LIMITS, MEDIA_NAMESPACE } from '#rules/media.js';
+import { MEDIA_EVENTS, MEDIA_LIMITS } from '#rules/media.js';
 
 import { tellApp } from './bridge.js';
 import { ReceivingLink, SendingLink } from './links.js';
+import { openSocket } from './socket.js';
 
 // With nothing to send, a call counts as working if no offer has come in this time.
 const OFFER_WAIT_MS = 1000;
@@ -13,13 +12,7 @@ const OFFER_WAIT_MS = 1000;
  * tracks that the server's plan allows, and hands what it receives to `onTracks`.
  */
 export function startCall({ sessionId, ticket }, onTracks) {
-  const socket = io(MEDIA_NAMESPACE, {
-    auth: { ticket },
-    transports: ['websocket'],
-    forceNew: true,
-    reconnection: false,
-    timeout: MEDIA_LIMITS.connectMs,
-  });
+  const socket = openSocket(ticket);
   const links = new Map();
   let plan = null;
   let wish = { tracks: {}, tiles: [] };

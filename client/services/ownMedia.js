@@ -1,11 +1,11 @@
 import { showFailure, showToast } from '@/services/feedback';
-import { phaseOf, sendToClass, useClassroom } from '@/stores/classroom';
+import { DOORSTEP_PHASES, phaseOf, sendToClass, useClassroom } from '@/stores/classroom';
 import { setEntry, useConference } from '@/stores/conference';
 import { CLASS_EVENTS, isInClass } from '#rules/classroom.js';
 import { DEVICE_SOURCES, SOURCE_FLAGS, SOURCES } from '#rules/media.js';
 import { isStaff } from '#rules/permissions.js';
 
-const PHASES_WITH_DEVICES = ['door', 'early', 'waiting', 'inside'];
+const PHASES_WITH_DEVICES = [...DOORSTEP_PHASES, 'inside'];
 
 function switchSource(source, on) {
   if (on) setEntry('problems', source, undefined);

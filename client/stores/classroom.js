@@ -15,6 +15,8 @@ const EMPTY = {
   people: {},
   /** By user id, for staff: those waiting or denied. */
   lobby: {},
+  /** Whether the class was last fetched before admission, and so without its people. */
+  seenFromOutside: false,
   /** False from a drop until the class has been fetched again. */
   inSync: false,
   /** Why the last attempt to fetch the class failed. */
@@ -37,12 +39,13 @@ function withChanges(byUserId, { people, gone = [] }) {
 const set = useClassroom.setState;
 
 export const classroomSlice = {
-  load: ({ session, me, role, people = [], lobby = [] }) =>
+  load: ({ session, me, role, people, lobby = [] }) =>
     set({
       session,
       me,
       role,
-      people: withChanges({}, { people }),
+      seenFromOutside: !people,
+      people: withChanges({}, { people: people ?? [] }),
       lobby: withChanges({}, { people: lobby }),
     }),
   events: {
@@ -74,8 +77,10 @@ export const useCanInClass = (capability) =>
 export const sendToClass = (name, fields) =>
   send(name, { sessionId: useClassroom.getState().session?.id, ...fields });
 
-/** Where a visit stands: loading, door, early, waiting or inside, or else why it is over. */
-export function phaseOf({ session, me, failure }) {
+export const DOORSTEP_PHASES = ['door', 'early', 'waiting', 'entering'];
+
+/** Where a visit stands: loading, on the doorstep or inside, or else why it is over. */
+export function phaseOf({ session, me, failure, seenFromOutside }) {
   if (me?.status === 'removed' || failure?.code === 'removed') return 'removed';
   if (session?.state === 'ended') return session.wentLiveAt ? 'ended' : 'cancelled';
   if (failure && !failure.transient) return 'missing';
@@ -83,7 +88,8 @@ export function phaseOf({ session, me, failure }) {
   if (!me) return 'door';
   if (me.status === 'denied') return 'denied';
   if (session.state === 'scheduled') return 'early';
-  return me.status === 'waiting' ? 'waiting' : 'inside';
+  if (me.status === 'waiting') return 'waiting';
+  return seenFromOutside ? 'entering' : 'inside';
 }
 
 export const useIsLinked = () => useClassroom((state) => state.session?.meetingKind === 'linked');

@@ -18,6 +18,7 @@ import { whenText } from '@/utils/wording';
 const WORDS = {
   door: ['Ready to join?', 'Nobody sees or hears you until you enter.'],
   waiting: ['Waiting to be let in', 'You enter as soon as staff admit you.'],
+  entering: ['Joining the class…', 'It will open in a moment.'],
   early: ['The class has not started', 'Stay here to keep your place in the lobby.'],
   earlyStaff: ['The class has not started', 'Students wait in the lobby until you start it.'],
 };

@@ -1,4 +1,5 @@
 import { RADIUS, SPACE } from '@/constants/theme';
+import { DOORSTEP_PHASES } from '@/stores/classroom';
 
 const FILL = { flex: 1 };
 const ROW = { flexDirection: 'row' };
@@ -77,5 +78,5 @@ export const ARRANGEMENTS = { inClass, onDoorstep, withoutClass };
 
 export function sceneOf(phase) {
   if (phase === 'inside') return 'inClass';
-  return ['door', 'early', 'waiting'].includes(phase) ? 'onDoorstep' : 'withoutClass';
+  return DOORSTEP_PHASES.includes(phase) ? 'onDoorstep' : 'withoutClass';
 }

@@ -150,6 +150,18 @@ describe('a managed meeting', () => {
     expect(lastToPage('resume').count).toBe(1);
   });
 
+  test('connects on admission at once, and draws the class only when its people are known', async () => {
+    const server = await waitInLobby();
+    let answer;
+    server.handlers[SNAPSHOT_ROUTE] = () => new Promise((resolve) => (answer = resolve));
+    await settle(() => server.emit(CLASS_EVENTS.seatChanged, snapshotFor(student).me));
+    expect(server.received(VIDEO_EVENTS.ticket)).toHaveLength(1);
+    expect(screen.getByText('Joining the class…')).toBeOnTheScreen();
+
+    await settle(() => answer(snapshotFor(student)));
+    expect(screen.getByLabelText('Class controls')).toBeOnTheScreen();
+  });
+
   test('lets go of the camera of someone turned away from the lobby', async () => {
     const server = await waitInLobby();
     await flip('Camera');
