@@ -21,7 +21,7 @@ video.mirrored {
   transform: scaleX(-1);
 }
 
-/* One's own whole screen holds its own picture, which would otherwise repeat without end. */
+/* One's own screen has words drawn over it, and may hold its own picture without end. */
 video.dimmed {
   filter: brightness(0.25);
 }

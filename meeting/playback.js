@@ -60,10 +60,9 @@ export function createPlayback() {
 
   function place(player, tile, order) {
     const { element, track } = Object.assign(player, { tile });
-    const { facingMode, displaySurface } = track.getSettings();
-    const facesAway = facingMode === 'environment';
+    const facesAway = track.getSettings().facingMode === 'environment';
     element.classList.toggle('mirrored', track === scene.own.camera && !facesAway);
-    element.classList.toggle('dimmed', displaySurface === 'monitor');
+    element.classList.toggle('dimmed', track === scene.own.screen);
     Object.assign(element.style, {
       left: `${tile.x}px`,
       top: `${tile.y}px`,
