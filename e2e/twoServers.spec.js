@@ -7,9 +7,9 @@ import { test as base, expect } from './support/index.js';
 import { expectArriving, expectToHear, expectToSee, joinWithMedia } from './support/media.js';
 
 const test = base.extend({
-  async servers({ product, errors }, use) {
+  async servers({ errors }, use) {
     const servers = await startTwoServers({
-      janus: (await product.settings()).janus[0],
+      withVideo: true,
       onLine: (line) => isErrorLine(line) && errors.note(line),
     });
     await use(servers);

@@ -82,11 +82,11 @@ export function janusPair({ mediaPorts: [first, last], mediaPublicIp }) {
 }
 
 /** Runs a Janus that offers only video rooms, on loopback, to whoever has its `secret`. */
-export async function startJanus(dataDir, { name, ...media }, report) {
+export async function startJanus(dataDir, { name, port, secret, ...media }, report) {
   const { program, modulesDir } = findInstallation();
   const folder = path.join(dataDir, 'janus', name);
-  const port = await freePort();
-  const secret = randomBytes(32).toString('hex');
+  port ??= await freePort();
+  secret ??= randomBytes(32).toString('hex');
 
   await rm(folder, { recursive: true, force: true });
   for (const kind of ['plugins', 'transports', 'loggers']) {
@@ -110,5 +110,5 @@ export async function startJanus(dataDir, { name, ...media }, report) {
     isReady: () => answers({ host: '127.0.0.1', port }),
     report,
   });
-  return { ...service, url: `ws://127.0.0.1:${port}`, secret };
+  return { ...service, url: `ws://127.0.0.1:${port}`, port, secret };
 }

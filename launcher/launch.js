@@ -3,8 +3,8 @@ import { networkInterfaces } from 'node:os';
 import pg from 'pg';
 
 import { startServer } from '../server/index.js';
-import { janusPair, startJanus } from './janus.js';
 import { startPostgres } from './postgres.js';
+import { startPrivateVideo } from './privateVideo.js';
 import { SetupProblem } from './problem.js';
 import { reserveData } from './reserve.js';
 import { readSettings } from './settings.js';
@@ -43,7 +43,7 @@ const hasNetwork = () =>
 export async function launch({ env, clock }) {
   const settings = readSettings(env);
   const report = console.log;
-  const janus = [];
+  let janus = [];
   const stops = [];
   async function stop() {
     while (stops.length > 0) await stops.pop()();
@@ -55,21 +55,16 @@ export async function launch({ env, clock }) {
     try {
       await checkJanusClient();
       if (settings.janus) return settings.janus;
-      report('Starting Janus…');
-      for (const plan of janusPair(settings)) {
-        janus.push(await startJanus(settings.serverDir, plan, report));
-        stops.push(janus.at(-1).stop);
-      }
-      if (settings.sharedDatabase) {
-        report('This Janus serves only this server. Several servers need the same JANUS_URLS.');
-      }
+      const video = await startPrivateVideo(settings, report);
+      stops.push(video.stop);
+      janus = video.processes;
       if (!hasNetwork()) report('Video will not connect until this machine is on a network.');
+      return video.pair;
     } catch (error) {
       if (!(error instanceof SetupProblem)) throw error;
-      const lost = janus.length > 0 ? 'the backup room' : 'managed video';
-      report(`${error.message}\nEverything but ${lost} will work.`);
+      report(`${error.message}\nEverything but managed video will work.`);
+      return [];
     }
-    return janus.map(({ url, secret }) => ({ url, secret }));
   }
 
   // Whatever is written from here on is people's data, and no other user's business.

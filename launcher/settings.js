@@ -152,6 +152,7 @@ export function readSettings(env) {
     serverDir: given.DATABASE_URL
       ? path.join(dataDir, 'servers', `${hostname()}-${port}`)
       : dataDir,
+    machineDir: given.DATABASE_URL ? path.join(dataDir, 'servers', hostname()) : dataDir,
     uploadsDir: folder(given.UPLOADS_DIR ?? path.join(dataDir, 'uploads')),
     distDir: inPackage('dist'),
     databaseUrl: given.DATABASE_URL,

@@ -3,14 +3,13 @@ import { startProduct } from '../simulation/product.js';
 import { killAndAwaitRestart } from './faults.js';
 import { throwawayFolder } from './folders.js';
 
-/** Two server processes on one database and one data folder, and on one `janus` if it is given. */
-export async function startTwoServers({ janus, onLine } = {}) {
+/** Two server processes on one database and one data folder. */
+export async function startTwoServers({ withVideo, onLine } = {}) {
   const postgres = await startPostgres(await throwawayFolder(), () => {});
   const env = {
     DATABASE_URL: postgres.url,
     DATA_DIR: await throwawayFolder(),
-    JANUS_URLS: janus?.url ?? 'none',
-    JANUS_SECRET: janus?.secret,
+    ...(!withVideo && { JANUS_URLS: 'none' }),
   };
   const [east, west] = await Promise.all([1, 2].map(() => startProduct({ env, onLine })));
   return {
