@@ -56,6 +56,13 @@ const within = (bounds, spans) =>
     .map(({ from, to }) => ({ from: Math.max(from, bounds.from), to: Math.min(to, bounds.to) }))
     .filter(({ from, to }) => from <= to);
 
+function staysIn(events, now) {
+  const connected = mergeSpans(connectionSpans(events, now));
+  return welcomeSpans(events).flatMap((welcome) => within(welcome, connected));
+}
+
+const secondsIn = (spans) => inSeconds(spans.reduce((sum, { from, to }) => sum + (to - from), 0));
+
 function judge({ onTime, seconds, classSeconds }) {
   const neededPercent = onTime ? ATTENDANCE.presentPercent : ATTENDANCE.latePercent;
   if (seconds === 0 || seconds * 100 < classSeconds * neededPercent) return 'absent';
@@ -72,12 +79,13 @@ function judge({ onTime, seconds, classSeconds }) {
 export function attendanceOf(session, { events, enrolledAt }, now) {
   const { from, to } = classTime(session);
   const soFar = { from, to: Math.min(to, now) };
-  const connected = mergeSpans(connectionSpans(events, now));
-  const stays = welcomeSpans(events).flatMap((welcome) => within(welcome, connected));
-  const counted = within(soFar, stays);
+  const stays = staysIn(events, now);
+  // Time for which a server's outage kept them out counts neither for nor against them.
+  const butForOutages = events.map((event) => ({ ...event, at: event.outageUntil ?? event.at }));
+  const counted = within(soFar, staysIn(butForOutages, now));
 
-  const seconds = inSeconds(counted.reduce((sum, stay) => sum + (stay.to - stay.from), 0));
-  const classSeconds = inSeconds(soFar.to - from);
+  const seconds = secondsIn(within(soFar, stays));
+  const classSeconds = inSeconds(soFar.to - from) - (secondsIn(counted) - seconds);
   const arrivedAt = counted.find((stay) => stay.to > stay.from)?.from ?? now;
   const onTime = inSeconds(arrivedAt - from) <= ATTENDANCE.onTimeMinutes * 60;
 

@@ -9,7 +9,7 @@ import { attendanceOf } from './attendance.js';
 const moment = (second) => new Date(Date.parse('2027-03-01T09:00Z') + second * 1000);
 const min = (minutes) => minutes * 60;
 
-/** `stays` are `[joined, left]`; `doors` are `[kind, second]`. Gives "status minutes". */
+/** `stays` are `[joined, left, outageUntil]`; `doors` are `[kind, second]`. Gives "status minutes". */
 function record({ stays, doors = [['admit', 0]], live = 0, ended = min(60), ...rest }) {
   const { now = min(600), enrolled = min(-600), durationMin = 60 } = rest;
   const session = {
@@ -20,10 +20,11 @@ function record({ stays, doors = [['admit', 0]], live = 0, ended = min(60), ...r
   };
   const events = [
     ...stays.flatMap((stay, connectionId) =>
-      stay.map((second, end) => ({
+      stay.slice(0, 2).map((second, end) => ({
         kind: ['join', 'leave'][end],
         connectionId,
         at: moment(second),
+        outageUntil: end && stay[2] ? moment(stay[2]) : null,
       })),
     ),
     ...doors.map(([kind, second]) => ({ kind, at: moment(second) })),
@@ -46,6 +47,15 @@ describe('thresholds are inclusive and compared in seconds', () => {
   check('late, and exactly 50%', 'late 30', [[min(30), min(60)]]);
   check('late, and a second under 50%', 'absent 30', [[min(30) + 1, min(60)]]);
   check('never coming', 'absent 0', [], { doors: [] });
+});
+
+// prettier-ignore
+describe("a server's outage is left out of the class", () => {
+  check('coming back after it', 'present 30', [[0, min(10), min(40)], [min(40) + 5, min(60)]]);
+  check('not coming back', 'absent 10', [[0, min(10), min(40)]]);
+  check('75% of the rest', 'present 30', [[0, min(30), min(50)]]);
+  check('a second under that', 'absent 30', [[1, min(30), min(50)]]);
+  check('waiting for the start through it', 'present 40', [[min(-5), min(-1), min(20)], [min(20), min(60)]]);
 });
 
 // prettier-ignore

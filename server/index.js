@@ -24,7 +24,7 @@ const LONGEST_REQUEST_MS = 3_600_000;
 const systemClock = { now: () => new Date() };
 
 function createServices(httpServer, settings, clock, log) {
-  const services = { settings, clock, log, features };
+  const services = { settings, clock, log, features, startedAt: clock.now() };
   services.db = openDatabase(settings.databaseUrl, log);
   services.findActor = createActorFinder(services);
   services.mailer = createMailer(settings, log);

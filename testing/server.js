@@ -61,15 +61,16 @@ export async function serveForTests(overrides = {}) {
     ...overrides,
   };
 
-  const servers = [];
+  const servers = new Set();
   /** Starts a server on this database. A second one needs `sharedDatabase: true`. */
   async function addServer() {
     const server = await startServer(settings, { clock, logStream });
-    servers.push(server);
-    return { services: server.services, origin: `http://127.0.0.1:${server.port}` };
+    servers.add(server);
+    const stop = () => servers.delete(server) && server.close();
+    return { services: server.services, origin: `http://127.0.0.1:${server.port}`, stop };
   }
 
-  const { services, origin } = await addServer();
+  const { services, origin, stop } = await addServer();
   const school = createSchool(origin, mailbox);
   after(async () => {
     for (const server of servers) await server.close();
@@ -85,6 +86,7 @@ export async function serveForTests(overrides = {}) {
     school,
     logLines,
     addServer,
+    stop,
     stranger: new SimulatedPerson(origin),
     /** Moves time on and fires whatever falls due. */
     async advance(ms) {

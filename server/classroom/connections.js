@@ -16,13 +16,15 @@ export async function openConnection(tx, { sessionId, userId }, at) {
   return connectionId;
 }
 
-/** Records these connections as left at `at`, or at their last heartbeat when that is null. */
+/** Records these connections as left at `at`, or for null as cut off at their last heartbeat. */
 export async function closeConnections(tx, services, connectionIds, at) {
   const closed = await tx.rows(
     `with closed as (delete from connections where id = any($1) returning *),
      noted as (
-       insert into presence_events (session_id, user_id, kind, connection_id, at)
-       select session_id, user_id, 'leave', id, coalesce($2, heard_at) from closed),
+       insert into presence_events (session_id, user_id, kind, connection_id, at, outage_until)
+       select session_id, user_id, 'leave', id, coalesce($2, heard_at),
+         case when $2 is null and heard_at < $3 then $3 end
+       from closed),
      unshared as (
        update seats set screen_on = false, looking_in_room_id = null from closed
        where seats.session_id = closed.session_id and seats.user_id = closed.user_id
@@ -31,7 +33,7 @@ export async function closeConnections(tx, services, connectionIds, at) {
                          and user_id = seats.user_id and id <> all($1)))
      select session_id, user_id, coalesce($2, heard_at) as at, podium_user_id = user_id as on_podium
      from closed join sessions on sessions.id = session_id`,
-    [connectionIds, at],
+    [connectionIds, at, services.startedAt],
   );
   for (const left of closed) {
     if (left.onPodium) await holdPodiumAfterDrop(tx, left.sessionId, left.at);
@@ -62,6 +64,13 @@ export async function renewConnections(db, connections) {
   );
   return new Set(renewed.map((connection) => connection.id));
 }
+
+/** A server that is stopping leaves a connection to the sweep, which notes how long it was gone. */
+export const giveUpConnection = (db, connectionId, at) =>
+  db.row('update connections set heard_at = $2, lease_until = now() where id = $1', [
+    connectionId,
+    at,
+  ]);
 
 /** Closes what dead servers left open. After a database restart the living get time to renew. */
 export async function sweepConnections(services) {

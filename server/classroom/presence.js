@@ -7,6 +7,7 @@ import { tooFast } from '../core/errors.js';
 import { event } from '../core/operations.js';
 import {
   closeConnections,
+  giveUpConnection,
   openConnection,
   renewConnections,
   sweepConnections,
@@ -113,6 +114,11 @@ export const presenceEvents = [
   }),
 ];
 
+async function cutOff(socket, { db }, at) {
+  const stay = detach(socket);
+  if (stay) await giveUpConnection(db, stay.connectionId, at);
+}
+
 export function watchSocket(socket, services) {
   const { clock, log } = services;
   socket.conn.on('heartbeat', () => {
@@ -120,8 +126,9 @@ export function watchSocket(socket, services) {
   });
   socket.on('disconnect', (reason) => {
     const at = (reason === 'ping timeout' && socket.data.stay?.heardAt) || clock.now();
+    const end = reason === 'server shutting down' ? cutOff : drop;
     socket.data
-      .inTurn(() => drop(socket, services, at))
+      .inTurn(() => end(socket, services, at))
       .catch((error) => log.warn(`A leave is left to the sweep: ${error.message}`));
   });
 }

@@ -46,7 +46,9 @@ create table presence_events (
   kind text not null check (kind in ('join', 'leave', 'admit', 'deny')),
   -- Pairs a leave with its join.
   connection_id uuid,
-  at timestamptz not null
+  at timestamptz not null,
+  -- For a leave caused by a server going away: when the next one started.
+  outage_until timestamptz
 );
 create index on presence_events (session_id, user_id);
 

@@ -12,10 +12,10 @@ import { JOIN_STUDENTS, readableStudents, withFreshPlans } from './students.js';
 /** Each student's presence events. A connection whose server has died ends at its last heartbeat. */
 async function readPresence(db, sessionId, studentIds) {
   const events = await db.rows(
-    `select place, kind, connection_id, at from (
-       select id, session_id, user_id, kind, connection_id, at from presence_events
+    `select place, kind, connection_id, at, outage_until from (
+       select id, session_id, user_id, kind, connection_id, at, outage_until from presence_events
        union all
-       select null, session_id, user_id, 'leave', id, heard_at from connections
+       select null, session_id, user_id, 'leave', id, heard_at, null from connections
        where lease_until < now()) as events ${JOIN_STUDENTS}
      where session_id = $1 order by id`,
     [sessionId, studentIds],
