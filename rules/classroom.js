@@ -33,9 +33,10 @@ export const CLASS_EVENTS = {
   switchedOff: 'media:switched-off',
 };
 
-/** `clientId` makes a retried message the same message. */
+/** `clientId` makes a retried message the same message. `roomId` is the room that it is meant for. */
 export const chatSchema = aboutSession({
   clientId: id(),
+  roomId: id().nullable().optional(),
   body: paragraph('A message', LIMITS.chatLength).required('Type a message.'),
 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { SESSIONS } from '@/config/endpoints/sessions';
 import { api } from '@/services/api';
 import { addMessage, markUnsent, useChat } from '@/stores/chat';
-import { sendToClass } from '@/stores/classroom';
+import { sendToClass, useClassroom } from '@/stores/classroom';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { cleanText } from '#rules/fields.js';
 
@@ -14,8 +14,9 @@ export const fetchChatPage = (sessionId, roomId, before) =>
 /** Sends a message from the outbox. Its `clientId` stays the same, so a retry is never doubled. */
 export async function deliverMessage({ clientId, body }) {
   markUnsent({ clientId }, null);
+  const roomId = useClassroom.getState().me?.roomId ?? null;
   try {
-    addMessage(await sendToClass(CLASS_EVENTS.chat, { clientId, body }));
+    addMessage(await sendToClass(CLASS_EVENTS.chat, { clientId, roomId, body }));
   } catch (failure) {
     markUnsent({ clientId }, failure);
   }

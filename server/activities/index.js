@@ -8,6 +8,7 @@ import { gradingRoutes } from './grading.js';
 import { lifecycleDeadlines, lifecycleRoutes } from './lifecycle.js';
 import { listForStudent, listRoutes } from './lists.js';
 import { progressInClass, progressRoute, startProgressFeed } from './progress.js';
+import { dropLaterResponses } from './versions.js';
 
 function activitiesInClass(db, actor) {
   if (isStaff(actor.role)) return progressInClass(db, actor.sessionId);
@@ -24,7 +25,7 @@ export default {
     progressRoute,
   ].flat(),
   deadlines: lifecycleDeadlines,
-  hooks: assignmentHooks,
+  hooks: { ...assignmentHooks, 'class:ended': dropLaterResponses },
   mayOpenFile,
 
   snapshot: async ({ actor }, { db }) => ({ activities: await activitiesInClass(db, actor) }),

@@ -78,18 +78,21 @@ function refuseIfUnready(draft, roomIds, now) {
   }
 }
 
-async function liveClassId(tx, courseId) {
+/** Of a course's live classes, the one that this person is in, or else the latest. */
+async function liveClassId(tx, { courseId, userId }) {
   const session = await tx.row(
     `select id from sessions where course_id = $1 and state = 'live'
-     order by went_live_at desc limit 1`,
-    [courseId],
+     order by exists (select from connections where session_id = sessions.id and user_id = $2) desc,
+       went_live_at desc
+     limit 1`,
+    [courseId, userId],
   );
   return session?.id ?? null;
 }
 
 async function launch(tx, services, { activityId, ...input }, actor) {
   refuseIfArchived(actor);
-  const { sessionId = await liveClassId(tx, actor.courseId) } = input;
+  const { sessionId = await liveClassId(tx, actor) } = input;
   const roomIds = input.roomIds && [...new Set(input.roomIds)];
   await lockAudience(tx, actor.courseId, { sessionId, roomIds });
   const now = services.clock.now();

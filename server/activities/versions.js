@@ -29,7 +29,7 @@ const COUNT_SQL = `with version as (
       where seats.user_id = submissions.user_id and course_id = $1 and status = 'admitted'
         and "submittedAt" between went_live_at and coalesce(ended_at, 'infinity')
         and version.answers <> '{}'
-      order by went_live_at desc limit 1)
+      order by sessions.id is not distinct from $4 desc, went_live_at desc limit 1)
   from version where submissions.id = "submissionId" and submissions.id = any($3)
   returning submissions.*`;
 
@@ -48,8 +48,18 @@ export function countVersions(tx, services, activity, versions) {
     activity.courseId,
     JSON.stringify(scored),
     versions.map((version) => version.submissionId),
+    activity.sessionId,
   ]);
 }
+
+/** A class can end as of an earlier time. Other work that was submitted since was not done in it. */
+export const dropLaterResponses = (tx, { sessionId, endedAt }) =>
+  tx.rows(
+    `update submissions set session_id = null from activities
+     where activities.id = activity_id and submissions.session_id = $1 and submitted_at > $2
+       and activities.session_id is distinct from $1`,
+    [sessionId, endedAt],
+  );
 
 export const submitSavedAnswers = (tx, services, activity, attempts) =>
   countVersions(

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { BREAKOUT_EVENTS, CLOSING_COUNTDOWN_MS } from '#rules/breakouts.js';
@@ -48,4 +49,12 @@ test('neither verifying nor being let in again opens the chat of a room that was
   for (const person of [guest, ben]) {
     assert.deepEqual(await chatReadBy(person, rooms[0]), ['Together']);
   }
+});
+
+test('a message that was on its way as its writer moved is not said in the new room', async () => {
+  const { instructor, ada, rooms } = await classInRooms(school);
+  await moveToRoom(instructor, [ada], null);
+  const message = { clientId: randomUUID(), roomId: rooms[0].id, body: 'Just between us' };
+  await assert.rejects(ada.send(CLASS_EVENTS.chat, message), { status: 409 });
+  assert.deepEqual((await instructor.snapshot()).chat.messages, []);
 });

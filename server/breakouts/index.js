@@ -7,6 +7,7 @@ import { closeRooms, closingDeadlines, closingEvents } from './closing.js';
 import { noteDepartures } from './departures.js';
 import { followHelpers, helpEvents } from './help.js';
 import { historyRoutes } from './history.js';
+import { followRole, passToAccount } from './identity.js';
 import { LiveRooms } from './liveRooms.js';
 import { openEvent, placeLateArrivals } from './opening.js';
 import { ROOMS_CHANGED } from './rooms.js';
@@ -33,7 +34,8 @@ export default {
       await followHelpers(tx, { sessionId, moves }, services);
     },
     'seat:denied': noteDepartures,
-    'seat:passed': (tx, { userId, ...seat }) => noteDepartures(tx, { ...seat, userIds: [userId] }),
+    'seat:passed': passToAccount,
+    'seat:role-changed': followRole,
     'class:ended': closeRooms,
   },
 

@@ -4,7 +4,7 @@ import { LIMITS, RATES } from '#rules/limits.js';
 import { isStaff } from '#rules/permissions.js';
 
 import { channels } from '../core/channels.js';
-import { forbidden } from '../core/errors.js';
+import { conflict, forbidden } from '../core/errors.js';
 import { event, route } from '../core/operations.js';
 
 const THE_END = Number.MAX_SAFE_INTEGER;
@@ -53,6 +53,9 @@ export const chatEvents = [
     rate: RATES.chat,
     async handler({ input, actor }, { db, bus, clock }) {
       const { sessionId, userId, displayName: name, role } = actor;
+      if (input.roomId !== undefined && input.roomId !== actor.roomId) {
+        throw conflict('You have changed rooms since writing this.');
+      }
       const stored = await db.row(
         `insert into chat_messages (session_id, room_id, user_id, client_id, body, sent_at)
          values ($1, $2, $3, $4, $5, $6)

@@ -1,9 +1,14 @@
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { aboutSession, flag, idList } from '#rules/fields.js';
+import { isStaff } from '#rules/permissions.js';
 
 import { forbidden } from '../core/errors.js';
 import { event } from '../core/operations.js';
 import { announceSeats, lockUnendedSession, userIdsOf } from './seats.js';
+
+/** Staff always do. With auto-admit, so does any member who has not been turned away. */
+export const skipsLobby = (session, role, status = 'waiting') =>
+  isStaff(role) || Boolean(role && session.autoAdmit && status === 'waiting');
 
 /** Admits people who are waiting or were denied. Someone removed from the course stays out. */
 export async function admit(tx, services, session, userIds) {
@@ -25,16 +30,19 @@ export async function admit(tx, services, session, userIds) {
   announceSeats(tx, services, session.id, details.userIds);
 }
 
-/** Turns people away from the lobby, or puts them out of the class, until staff admit them. */
-export async function deny(tx, services, sessionId, userIds) {
+/**
+ * Turns people away from the lobby, or puts them out of the class, until staff admit them. With the
+ * `status` of 'waiting', they may knock again.
+ */
+export async function deny(tx, services, sessionId, userIds, status = 'denied') {
   const denied = await tx.rows(
     `with denied as (
-       update seats set status = 'denied', room_id = null, hand_raised_at = null,
+       update seats set status = $4, room_id = null, hand_raised_at = null,
          called_on_at = null, mic_on = false, camera_on = false, screen_on = false
        where session_id = $1 and user_id = any($2) and status <> 'denied' returning user_id)
      insert into presence_events (session_id, user_id, kind, at)
      select $1, user_id, 'deny', $3 from denied returning user_id`,
-    [sessionId, userIds, services.clock.now()],
+    [sessionId, userIds, services.clock.now(), status],
   );
   announceSeats(tx, services, sessionId, userIds);
   await services.runHooks('seat:denied', tx, { sessionId, userIds: userIdsOf(denied) });

@@ -5,13 +5,7 @@ import { channels } from '../core/channels.js';
 import { conflict, forbidden } from '../core/errors.js';
 import { event } from '../core/operations.js';
 import { refuseIfStaff, staffEvent } from './lobby.js';
-import { announceSeats, lockLiveSession, userIdsOf } from './seats.js';
-
-const lockSeat = (tx, sessionId, userId) =>
-  tx.row('select * from seats where session_id = $1 and user_id = $2 for no key update', [
-    sessionId,
-    userId,
-  ]);
+import { announceSeats, lockLiveSession, lockSeat, userIdsOf } from './seats.js';
 
 function refuseIfLocked(session, person, { micOn, cameraOn, screenOn }) {
   if (person.status !== 'admitted') throw forbidden('You are not in this class.');
@@ -25,6 +19,15 @@ function refuseIfLocked(session, person, { micOn, cameraOn, screenOn }) {
     throw forbidden('In the main room, only the instructor on the podium can share a screen.');
   }
 }
+
+/** Switches off what a person may no longer send, once locks have come to apply to them. */
+export const applyLocks = (tx, session, person) =>
+  tx.row(
+    `update seats set mic_on = mic_on and not $3, camera_on = camera_on and not $4,
+       screen_on = screen_on and not $4
+     where session_id = $1 and user_id = $2`,
+    [session.id, person.userId, isMicLocked(session, person), isCameraLocked(person)],
+  );
 
 async function setOwnMedia(tx, services, actor, wanted) {
   const { sessionId, userId, role } = actor;

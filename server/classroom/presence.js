@@ -1,7 +1,6 @@
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { aboutSession, flag } from '#rules/fields.js';
 import { LIMITS, RATES } from '#rules/limits.js';
-import { isStaff } from '#rules/permissions.js';
 
 import { tooFast } from '../core/errors.js';
 import { event } from '../core/operations.js';
@@ -13,7 +12,7 @@ import {
   sweepConnections,
 } from './connections.js';
 import { attach, attachedSockets, detach } from './devices.js';
-import { admit } from './lobby.js';
+import { admit, skipsLobby } from './lobby.js';
 import { settlePodium } from './podium.js';
 import { announceSeats, lockUnendedSession } from './seats.js';
 
@@ -26,8 +25,6 @@ async function refuseIfLobbyIsFull(tx, session, userId) {
   );
   if (waiting >= LIMITS.waitingNonMembers) throw tooFast('The lobby is full. Try again later.');
 }
-
-const skipsLobby = (session, role) => isStaff(role) || Boolean(role && session.autoAdmit);
 
 /** Whether joining would put a newcomer on the stage without a moment to check their devices. */
 const walksStraightIn = ({ session, seats }, { userId, role }) =>
@@ -46,10 +43,9 @@ async function arrive(tx, services, actor) {
   );
   const connectionId = await openConnection(tx, actor, now);
 
-  const waiting = seat.status === 'waiting';
-  if (isStaff(role) || (waiting && skipsLobby(session, role))) {
+  if (skipsLobby(session, role, seat.status)) {
     await admit(tx, services, session, [userId]);
-  } else if (waiting && !role) {
+  } else if (seat.status === 'waiting' && !role) {
     await refuseIfLobbyIsFull(tx, session, userId);
   }
   announceSeats(tx, services, sessionId, [userId]);

@@ -25,6 +25,12 @@ export async function lockLiveSession(tx, sessionId, options) {
   return session;
 }
 
+export const lockSeat = (tx, sessionId, userId) =>
+  tx.row('select * from seats where session_id = $1 and user_id = $2 for no key update', [
+    sessionId,
+    userId,
+  ]);
+
 /** SQL assignments that end a seat's turn to speak. Under a lock, its microphone goes off too. */
 export const END_TURN = `called_on_at = null, mic_on = mic_on and (called_on_at is null
   or not coalesce(mic_lock, (select mics_locked from sessions where id = seats.session_id)))`;

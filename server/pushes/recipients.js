@@ -1,3 +1,5 @@
+import { isStaff } from '#rules/permissions.js';
+
 import { userIdsOf } from '../classroom/seats.js';
 import { announcePush } from './delivery.js';
 import { announceReceipts } from './receiptFeed.js';
@@ -65,19 +67,6 @@ async function passToAccount(tx, { sessionId, guestId, userId }, services) {
     [sessionId, guestId, userId],
   );
   announceReceipts(tx, services, sessionId, passed);
-  await catchUp(tx, services, sessionId, [userId]);
-}
-
-async function followRole(tx, { courseId, userId }, services) {
-  const seats = await tx.rows(
-    `select session_id, role from seats join sessions on sessions.id = session_id
-     join memberships using (course_id, user_id)
-     where course_id = $1 and user_id = $2 and state = 'live'`,
-    [courseId, userId],
-  );
-  for (const { sessionId, role } of seats) {
-    await (role === 'student' ? catchUp : stopWaitingFor)(tx, services, sessionId, [userId]);
-  }
 }
 
 export const recipientHooks = {
@@ -88,5 +77,6 @@ export const recipientHooks = {
   'seat:denied': (tx, { sessionId, userIds }, services) =>
     stopWaitingFor(tx, services, sessionId, userIds),
   'seat:passed': passToAccount,
-  'member:changed': followRole,
+  'seat:role-changed': (tx, { sessionId, userId, role }, services) =>
+    (isStaff(role) ? stopWaitingFor : catchUp)(tx, services, sessionId, [userId]),
 };
