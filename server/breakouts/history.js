@@ -2,10 +2,8 @@ import { roomCapacity } from '#rules/breakouts.js';
 import { aboutSession } from '#rules/fields.js';
 import { isStaff } from '#rules/permissions.js';
 
-import { SESSION_SQL, sessionView } from '../classroom/views.js';
+import { readSession, sessionView } from '../classroom/views.js';
 import { route } from '../core/operations.js';
-
-const readSession = (db, sessionId) => db.row(`${SESSION_SQL} where sessions.id = $1`, [sessionId]);
 
 export const historyRoutes = [
   // Latest round first: every room for staff; for anyone else, those that they have been in.
@@ -26,7 +24,7 @@ export const historyRoutes = [
                  where room_id = room.id order by display_name) as visitor_names
          from breakout_rooms room join breakout_rounds round on round.id = round_id
          where room.session_id = $1
-           and ($3 or room.id in (select room_id from room_visits where user_id = $2))
+           and ($3 or exists (select from room_visits where room_id = room.id and user_id = $2))
          order by opened_at desc, position`,
         [actor.sessionId, actor.userId, isStaff(actor.role)],
       ),

@@ -8,8 +8,8 @@ create table activities (
   title text not null,
   -- A list of { id, kind, prompt, options, correct, points }.
   questions jsonb not null default '[]',
-  total_points numeric not null,
-  time_limit_min int,
+  total_points numeric not null check (total_points >= 0),
+  time_limit_min int check (time_limit_min > 0),
   due_at timestamptz,
   target text not null default 'class' check (target in ('class', 'rooms')),
   state text not null default 'draft' check (state in ('draft', 'launched', 'closed', 'released')),
@@ -19,9 +19,12 @@ create table activities (
   room_ids uuid[],
   created_at timestamptz not null,
   launched_at timestamptz,
-  closed_at timestamptz
+  closed_at timestamptz,
+  client_id uuid,
+  unique (course_id, client_id),
+  check ((launched_at is null) = (state = 'draft')),
+  check (room_ids is null or session_id is not null)
 );
-create index on activities (course_id);
 create index on activities (session_id);
 
 -- Who an activity was given to. Rows outlive a removal from the course or a change of role.
@@ -64,7 +67,8 @@ create table submissions (
   marks jsonb not null default '{}',
   manual_score numeric,
   unique (activity_id, user_id),
-  foreign key (activity_id, user_id) references assignments
+  foreign key (activity_id, user_id) references assignments,
+  check (auto_score >= 0 and manual_score >= 0)
 );
 create index on submissions (session_id) where session_id is not null;
 

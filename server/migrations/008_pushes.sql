@@ -12,7 +12,9 @@ create table pushes (
   upload_id uuid references uploads,
   activity_id uuid references activities,
   sent_at timestamptz not null,
-  unique (session_id, sender_id, client_id)
+  unique (session_id, sender_id, client_id),
+  check ((upload_id is not null) = (kind = 'file')),
+  check ((activity_id is not null) = (kind = 'activity'))
 );
 create index on pushes (upload_id) where upload_id is not null;
 

@@ -29,9 +29,7 @@ create table breakout_rooms (
   help_asked_at timestamptz,
   help_asked_by uuid references users,
   help_taken_by uuid references users,
-  unique (round_id, position)
+  unique (round_id, position),
+  -- Lets other tables insist on a room of their own session.
+  unique (session_id, id)
 );
-create index on breakout_rooms (session_id);
-
--- Someone who left a room while it was open reads only its messages with a lower id than this.
-alter table room_visits add column chat_before bigint;

@@ -23,7 +23,15 @@ create table seats (
   -- Null follows the session's mics_locked.
   mic_lock boolean,
   camera_locked boolean not null default false,
-  primary key (session_id, user_id)
+  -- This person fell back alone, to whichever of main and backup the class is not using.
+  apart boolean not null default false,
+  -- The one device, and its one socket, that carry this person's media.
+  media_device_id uuid,
+  media_socket_id text,
+  primary key (session_id, user_id),
+  foreign key (session_id, room_id) references breakout_rooms (session_id, id),
+  foreign key (session_id, looking_in_room_id) references breakout_rooms (session_id, id),
+  check (status = 'admitted' or (room_id is null and not (mic_on or camera_on or screen_on)))
 );
 create index on seats (user_id);
 create unique index seats_one_screen_per_room
@@ -48,17 +56,19 @@ create table presence_events (
   connection_id uuid,
   at timestamptz not null,
   -- For a leave caused by a server going away: when the next one started.
-  outage_until timestamptz
+  outage_until timestamptz,
+  check (connection_id is not null or kind in ('admit', 'deny'))
 );
 create index on presence_events (session_id, user_id);
 
 -- Who has been in which breakout room, and so may read its chat afterwards.
 create table room_visits (
-  room_id uuid not null,
+  room_id uuid not null references breakout_rooms on delete cascade,
   user_id uuid not null references users,
+  -- Someone who left a room while it was open reads only its messages with a lower id than this.
+  chat_before bigint,
   primary key (room_id, user_id)
 );
-create index on room_visits (user_id);
 
 create table chat_messages (
   id bigint generated always as identity primary key,
@@ -68,6 +78,7 @@ create table chat_messages (
   client_id uuid not null,
   body text not null,
   sent_at timestamptz not null,
-  unique (session_id, user_id, client_id)
+  unique (session_id, user_id, client_id),
+  foreign key (session_id, room_id) references breakout_rooms (session_id, id)
 );
 create index on chat_messages ((coalesce(room_id, session_id)), id);
