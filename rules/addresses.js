@@ -1,8 +1,8 @@
 import * as yup from 'yup';
 
-import { cleanText } from './fields.js';
+import { cleanText, ID_PATTERN } from './fields.js';
 
-const CLASS_PATH = /\/app\/class\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/i;
+const CLASS_PATH = new RegExp(`/app/class/(${ID_PATTERN})`, 'i');
 
 /** The id of the session that a class link leads to, or null. Words around it do no harm. */
 export const sessionIdIn = (text) => text.match(CLASS_PATH)?.[1].toLowerCase() ?? null;

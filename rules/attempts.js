@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from './limits.js';
+import { timeOf } from './moments.js';
 
 // Moments come in as dates, ISO text or milliseconds, and go out as milliseconds.
 
@@ -6,8 +7,6 @@ export const GRACE_MS = 30 * SECOND;
 
 // While a timed activity waits for its last attempts, which may be submitted at any moment.
 const LAST_ATTEMPTS_CHECK_MS = 3 * SECOND;
-
-const timeOf = (moment, missing = Infinity) => (moment ? new Date(moment).getTime() : missing);
 
 const limitMs = ({ timeLimitMin }) => (timeLimitMin ?? Infinity) * MINUTE;
 

@@ -1,12 +1,11 @@
 import { MINUTE } from './limits.js';
+import { timeOf } from './moments.js';
 
 export const QUIET_AFTER_MS = MINUTE;
 export const DOMINANCE = { share: 0.8, afterTalkMs: MINUTE };
 
 /** What a room can need attention for, most pressing first. */
 export const CONCERNS = ['help', 'behind', 'quiet', 'dominated'];
-
-const timeOf = (moment) => new Date(moment).getTime();
 
 /** Those who could be talking. Guests cannot, and staff are not part of the group. */
 const discussants = (members) =>

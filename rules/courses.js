@@ -1,6 +1,15 @@
 import * as yup from 'yup';
 
-import { emailAddress, flag, id, instant, line, onText, typedCode, wholeNumber } from './fields.js';
+import {
+  clientId,
+  emailAddress,
+  flag,
+  instant,
+  line,
+  onText,
+  typedCode,
+  wholeNumber,
+} from './fields.js';
 import { LIMITS } from './limits.js';
 import { meetingLinksSchema } from './meetingLinks.js';
 import { ROLES } from './permissions.js';
@@ -19,9 +28,6 @@ export const joinCourseSchema = yup.object({
 const TITLE_HINT = 'Enter a title.';
 const title = line('Title', LIMITS.courseTitleLength).min(1, TITLE_HINT);
 const term = line('Term', LIMITS.termLength);
-
-/** A request sent again with the same `clientId`, as after a timeout, creates nothing more. */
-const clientId = id().optional();
 
 export const courseSchema = yup.object({
   clientId,

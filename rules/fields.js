@@ -51,7 +51,9 @@ export const typedCode = (shape, hint) =>
     .matches(shape, hint)
     .required(hint);
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const ID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+const UUID = new RegExp(`^${ID_PATTERN}$`);
 
 export const id = () =>
   yup
@@ -59,6 +61,9 @@ export const id = () =>
     .transform(onText((value) => value.toLowerCase()))
     .matches(UUID, ({ path }) => `${path} is not a valid id.`)
     .required();
+
+/** A request sent again with the same `clientId`, as after a timeout, creates nothing more. */
+export const clientId = id().optional();
 
 export const idList = () => yup.array(id()).max(LIMITS.peoplePerRequest).required();
 

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { cleanText } from './fields.js';
+import { cleanText, ID_PATTERN } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const UPLOADS = {
@@ -9,6 +9,8 @@ export const UPLOADS = {
   quotaDays: 30,
   /** Long enough for a submit that was queued offline to arrive after the holidays. */
   unusedDays: 90,
+  /** Left free on the disk, since a database on the same one stops when it is full. */
+  reserveBytes: 500 * 1024 ** 2,
   nameBytes: 255,
   rate: { points: 60, seconds: 60 },
 };
@@ -17,7 +19,7 @@ export const TOO_LARGE_MESSAGE = 'That file is over 25 MB. Choose a smaller one.
 
 export const fileUrlOf = (uploadId) => `/uploads/${uploadId}`;
 
-const FILE_URL = /^\/uploads\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+const FILE_URL = new RegExp(`^/uploads/(${ID_PATTERN})$`);
 
 export const uploadIdOf = (fileUrl) => FILE_URL.exec(fileUrl)?.[1];
 
@@ -33,7 +35,7 @@ const utf8Length = (text) => new TextEncoder().encode(text).length;
 
 /** A name that any device can save under: no folders, nothing invisible, and not too long. */
 export function tidyFileName(given) {
-  const name = cleanText(cleanText(given).replace(/[\u2066-\u2069]/g, ''))
+  const name = cleanText(given)
     .replace(/[\t\n]/g, ' ')
     .replace(/[/\\]/g, '_');
   if (/^\.*$/.test(name)) return 'file';

@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
 import { ActivityForm } from '@/components/activities/ActivityForm';
 import { Fetched } from '@/components/Fetched';
 import { Notice } from '@/components/Notice';
@@ -24,7 +27,12 @@ function SavedDraft({ activityId, ...form }) {
 export function ActivityEditorScreen({ route }) {
   const { courseId, activityId } = route.params;
   const goBack = useBackToActivities(courseId);
-  const form = { onSave: (draft) => saveDraft(route.params, draft), onDone: goBack };
+  const [clientId, setClientId] = useState(randomUUID);
+  async function onSave(draft) {
+    await saveDraft(route.params, { ...draft, clientId });
+    setClientId(randomUUID());
+  }
+  const form = { onSave, onDone: goBack };
   return (
     <Screen title={activityId ? 'Edit activity' : 'New activity'} icon="create" onBack={goBack}>
       {activityId ? (

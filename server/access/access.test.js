@@ -136,7 +136,8 @@ test('staff cannot reach into another course by naming its parts within their ow
   const ourState = () => Promise.all(paths.map((path) => instructor.get(path)));
 
   for (const { name, scope, schema, send } of OPERATIONS) {
-    const parts = Object.keys(schema.fields).filter((key) => key !== scope && /Ids?$/.test(key));
+    const ids = Object.keys(schema.fields).filter((key) => /Ids?$/.test(key));
+    const parts = ids.filter((key) => key !== scope && key !== 'clientId');
     if (!scope || parts.length === 0) continue;
     const { input } = await sampleOf({ name, scope }, scene, people.otherStaff);
     const before = await ourState();

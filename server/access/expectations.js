@@ -68,7 +68,7 @@ export const EXPECTATIONS = {
   'PATCH /courses/:courseId': [INSTRUCTOR],
   'GET /courses/:courseId/roster': [
     MEMBERS,
-    'members userId displayName role addedAt owner invitations',
+    'members courseId userId displayName role addedAt owner invitations',
   ],
   'POST /courses/:courseId/invitations': [INSTRUCTOR],
   'DELETE /courses/:courseId/invitations/:invitationId': [INSTRUCTOR],
@@ -77,7 +77,7 @@ export const EXPECTATIONS = {
 
   'GET /courses/:courseId/sessions': [MEMBERS, SESSION],
   'POST /courses/:courseId/sessions': [INSTRUCTOR],
-  'GET /sessions/:sessionId': [LINK_HOLDERS, SESSION],
+  'GET /sessions/:sessionId': [LINK_HOLDERS, `${SESSION} meetingRef`],
   'DELETE /sessions/:sessionId': [INSTRUCTOR],
   'GET /sessions/:sessionId/classroom': [LINK_HOLDERS, CLASSROOM],
   'POST /sessions/:sessionId/start': [STAFF],
@@ -112,8 +112,8 @@ export const EXPECTATIONS = {
 
   'GET /sessions/:sessionId/attendance': [
     MEMBERS,
-    `session ${SESSION} provisional ownOnly judgedFrom judgedTo students userId name status minutes
-     participation talkSeconds chatCount handRaises responses score`,
+    `session ${SESSION} provisional ownOnly judgedFrom judgedTo students sessionId userId name status
+     minutes participation talkSeconds chatCount handRaises responses score`,
   ],
   'GET /courses/:courseId/gradebook': [
     MEMBERS,

@@ -7,7 +7,7 @@ import {
   isChoice,
   NOT_A_DRAFT_MESSAGE,
 } from '#rules/activities.js';
-import { aboutCourse } from '#rules/fields.js';
+import { aboutCourse, clientId } from '#rules/fields.js';
 import { sumPoints } from '#rules/scoring.js';
 
 import { conflict } from '../core/errors.js';
@@ -26,6 +26,9 @@ const storedQuestion = (question, scored) => ({
   points: scored ? question.points : 0,
 });
 
+const SET_DRAFT = `type = $2, title = $3, questions = $4, total_points = $5, time_limit_min = $6,
+  due_at = $7, target = $8`;
+
 function columnsOf({ type, title, questions, timeLimitMin, dueAt, target }) {
   const stored = questions.map((question) => storedQuestion(question, type !== 'poll'));
   const totalPoints = sumPoints(stored.map((question) => question.points));
@@ -40,17 +43,21 @@ async function lockDraft(tx, activityId) {
 export const draftRoutes = [
   route('POST /courses/:courseId/activities', {
     capability: 'editActivities',
-    schema: aboutCourse(draftSchema.fields),
+    schema: aboutCourse({ clientId, ...draftSchema.fields }),
     rate: ACTIVITY_LIMITS.createRate,
     status: 201,
     async handler({ input, actor }, { db, clock }) {
       refuseIfArchived(actor);
       const draft = await db.row(
         `insert into activities (course_id, type, title, questions, total_points, time_limit_min,
-           due_at, target, created_at)
-         values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning *`,
-        [input.courseId, ...columnsOf(input), clock.now()],
+           due_at, target, created_at, client_id)
+         values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+         on conflict (course_id, client_id) do update set ${SET_DRAFT}
+           where activities.state = 'draft'
+         returning *`,
+        [input.courseId, ...columnsOf(input), clock.now(), input.clientId],
       );
+      if (!draft) throw conflict(NOT_A_DRAFT_MESSAGE);
       return staffView(draft);
     },
   }),
@@ -61,12 +68,10 @@ export const draftRoutes = [
     handler: ({ input }, { db }) =>
       db.transaction(async (tx) => {
         await lockDraft(tx, input.activityId);
-        const draft = await tx.row(
-          `update activities set type = $2, title = $3, questions = $4, total_points = $5,
-             time_limit_min = $6, due_at = $7, target = $8
-           where id = $1 returning *`,
-          [input.activityId, ...columnsOf(input)],
-        );
+        const draft = await tx.row(`update activities set ${SET_DRAFT} where id = $1 returning *`, [
+          input.activityId,
+          ...columnsOf(input),
+        ]);
         return staffView(draft);
       }),
   }),

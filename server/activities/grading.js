@@ -88,12 +88,14 @@ export const gradingRoutes = [
     async handler({ input }, { db }) {
       const rows = await db.rows(
         `select student_work.id, activity_id, user_id, display_name as name, state, started_at,
-           submitted_at, received_at, automatic, late, flagged, auto_score, manual_score
-         from student_work join users on users.id = user_id
+           submitted_at, received_at, automatic, late, flagged, auto_score, manual_score,
+           points, coalesce(released, false) as released
+         from student_work left join grades using (activity_id, user_id)
+         join users on users.id = user_id
          where activity_id = $1 order by email`,
         [input.activityId],
       );
-      return rows.sort(byName).map((row) => ({ ...row, points: gradeOf(row) }));
+      return rows.sort(byName);
     },
   }),
 

@@ -61,6 +61,17 @@ test('an unfinished draft saves, and its launch names what is missing', async ()
   assert.equal((await listOf(lesson.instructor, lesson.course)).length, 3);
 });
 
+test('a draft saved again after a lost answer is one draft, and never edits a launched one', async () => {
+  const taught = await school.openCourse();
+  const clientId = randomUUID();
+  const first = await createQuiz(taught, { clientId });
+  const second = await createQuiz(taught, { clientId, title: 'Harder sums' });
+  assert.deepEqual([second.id, second.title], [first.id, 'Harder sums']);
+
+  await taught.instructor.post(`/activities/${first.id}/launch`);
+  await assert.rejects(createQuiz(taught, { clientId }), /cannot be edited/);
+});
+
 test('points are read as people type them, and a poll keeps no points or key', async () => {
   const lesson = await school.openCourse();
   const worth = (...list) => ({ questions: list.map((points) => ({ kind: 'text', points })) });

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
-import { createQueue } from '#rules/queue.js';
 
 import { channels } from '../core/channels.js';
+import { gathered } from '../core/gathered.js';
 import { chatLineView, memberUpdate, readRound, staffUpdate, watchedRoomId } from './views.js';
 
 const STAFF_BATCH_MS = 40;
@@ -22,9 +22,11 @@ export class LiveRooms {
   chatLines = new Map();
 
   #services;
-  #inTurn = createQueue();
   #loaded = false;
-  #nextRead = null;
+  #latestRead;
+  #reread = gathered(0, async () =>
+    this.#adopt(await readRound(this.#services.db, this.classroom.id)),
+  );
   #staffBatch = null;
 
   constructor(classroom, services) {
@@ -34,15 +36,13 @@ export class LiveRooms {
 
   /** Rereads the round. Requests made during one read share the next. */
   refresh() {
-    return (this.#nextRead ??= this.#inTurn(async () => {
-      this.#nextRead = null;
-      this.#adopt(await readRound(this.#services.db, this.classroom.id));
-    }));
+    this.#latestRead = this.#reread();
+    return this.#latestRead;
   }
 
   /** Resolves once every change announced so far has been read. */
   settled() {
-    return this.#loaded ? this.#inTurn(() => {}) : this.refresh();
+    return this.#loaded ? this.#latestRead.catch(() => {}) : this.refresh();
   }
 
   followSeats(changes) {

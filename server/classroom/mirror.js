@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { isInClass } from '#rules/classroom.js';
 
 import { gathered } from '../core/gathered.js';
-import { SESSION_SQL } from './views.js';
+import { readSession } from './views.js';
 
 const SEATS_SQL = `select seats.*, display_name, email, verified,
     case when removed_at is null then role end as role,
@@ -60,7 +60,7 @@ class Classroom {
 
   async #read(userIds) {
     const [session, seats] = await Promise.all([
-      this.#db.row(`${SESSION_SQL} where sessions.id = $1`, [this.id]),
+      readSession(this.#db, this.id),
       userIds
         ? this.#db.rows(`${SEATS_SQL} and seats.user_id = any($2)`, [this.id, userIds])
         : this.#db.rows(SEATS_SQL, [this.id]),

@@ -3,6 +3,9 @@ export const SESSION_SQL = `select sessions.*, courses.title as course_title,
             and room_id is not null) as podium_in_breakout
   from sessions join courses on courses.id = course_id`;
 
+export const readSession = (db, sessionId) =>
+  db.row(`${SESSION_SQL} where sessions.id = $1`, [sessionId]);
+
 /** A session as anyone holding its class link may see it, so without its meeting links. */
 export const sessionView = (session, { publicUrl }) => ({
   id: session.id,

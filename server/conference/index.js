@@ -9,6 +9,7 @@ import { backupEvents } from './backup.js';
 import { Hub } from './hub.js';
 import { announceMeetings, apartIdsIn, meetingViewer, readRooms } from './meeting.js';
 import { destroyRooms, roomName } from './rooms.js';
+import { screenDeadlines } from './screens.js';
 import { serveMeetingPages } from './signalling.js';
 import { readTalk } from './talk.js';
 import { forgetOldTickets, ticketEvent } from './tickets.js';
@@ -28,7 +29,7 @@ async function freeRooms(tx, sessionId, { media, log }) {
 
 export default {
   events: [ticketEvent, ...backupEvents],
-  deadlines: { [FREE_ROOMS]: freeRooms },
+  deadlines: { [FREE_ROOMS]: freeRooms, ...screenDeadlines },
   hooks: {
     'class:ended': (tx, { sessionId }, { clock }) =>
       setDeadline(tx, FREE_ROOMS, sessionId, addMinutes(clock.now(), 1)),

@@ -33,6 +33,13 @@ export async function meetingViewer(classroom, { db, settings }) {
   };
 }
 
+export async function meetingRefOf({ sessionId, userId }, services) {
+  const { classroom, release } = await services.classrooms.hold(sessionId);
+  const meetingOf = await meetingViewer(classroom, services).finally(release);
+  const seat = classroom.seats.get(userId);
+  return isInClass(classroom.session, seat) ? meetingOf(seat).meetingRef : undefined;
+}
+
 export const apartIdsIn = (classroom) =>
   classroom.present().flatMap((seat) => (seat.apart ? [seat.userId] : []));
 

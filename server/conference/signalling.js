@@ -15,6 +15,7 @@ import {
 import { forbidden, invalid } from '../core/errors.js';
 import { createGate, event } from '../core/operations.js';
 import { answerEvents, handshake } from '../core/sockets.js';
+import { awaitSharingPage } from './screens.js';
 import { redeemTicket } from './tickets.js';
 
 const text = (maxLength) => yup.string().max(maxLength).required();
@@ -108,5 +109,11 @@ export function serveMeetingPages(services) {
     .on('connection', (socket) => {
       socket.data.peer = media.welcome(socket, socket.data.classroom);
       answerEvents(socket, mediaEvents, perform, log);
+      socket.on('disconnect', () => {
+        if (!socket.data.peer.seat?.screenOn) return;
+        awaitSharingPage(services, socket.data, socket.id).catch((error) =>
+          log.warn(`A lost screen is left to staff to stop: ${error.message}`),
+        );
+      });
     });
 }

@@ -240,3 +240,24 @@ test('talk is stored once, and reaches its own room and staff on every server', 
   assert.equal((await outsider.snapshot()).talk, undefined);
   assert.deepEqual(toOthers, []);
 });
+
+test('a shared screen ends with its device, though its owner stays on another', async () => {
+  const { session, instructor } = await school.openClass();
+  const isSharing = async () => Boolean((await instructor.snapshot()).me.screenOn);
+  async function close(page) {
+    page.drop();
+    const carrier = () =>
+      services.classrooms.get(session.id).seats.get(instructor.id).mediaSocketId;
+    await eventually(() => assert.equal(carrier(), null));
+  }
+  const page = await openMeetingPage(instructor);
+  await instructor.send(CLASS_EVENTS.setMedia, { screenOn: true });
+  await close(page);
+  const reconnected = await openMeetingPage(instructor);
+  await advance(MEDIA_LIMITS.connectMs);
+  assert.equal(await isSharing(), true);
+
+  await close(reconnected);
+  await advance(MEDIA_LIMITS.connectMs);
+  assert.equal(await isSharing(), false);
+});

@@ -6,7 +6,7 @@ import express from 'express';
 import { LIMITS } from '#rules/limits.js';
 
 import { explain, invalid, notFound, Refusal, tooLarge } from './errors.js';
-import { hashSecret } from './secrets.js';
+import { bearerHash } from './secrets.js';
 import { pages, securityHeaders } from './web.js';
 
 // A whole class asks at once, and each reply holds a compressor. The default ones take eight times
@@ -18,11 +18,6 @@ const LIGHT_COMPRESSION = {
   brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1, [zlib.BROTLI_PARAM_LGWIN]: 16 } },
   threshold: '4kb',
 };
-
-function bearerHash(req) {
-  const token = req.get('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-  return token && hashSecret(token);
-}
 
 /** Express and its body parser mark the caller's mistakes with a 4xx status. */
 function asRefusal(error) {
@@ -47,7 +42,7 @@ export function mountRoutes(app, routes, perform, { settings, clock, db, log }) 
     app[definition.method.toLowerCase()](definition.path, async (req, res) => {
       res.set({ 'Cache-Control': 'no-store', 'X-Server-Time': clock.now().getTime() });
       const raw = { ...(req.method === 'GET' ? req.query : req.body), ...req.params };
-      const request = { raw, tokenHash: bearerHash(req), address: req.ip, req, res };
+      const request = { raw, tokenHash: bearerHash(req.headers), address: req.ip, req, res };
       const result = await perform(definition, request);
       if (!res.headersSent) res.status(definition.status).json(result ?? {});
     });

@@ -5,7 +5,7 @@ import { createQueue } from '#rules/queue.js';
 
 import { channels } from './channels.js';
 import { explain, notAllowed, notFound } from './errors.js';
-import { hashSecret } from './secrets.js';
+import { bearerHash, hashSecret } from './secrets.js';
 import { siblingAdapter } from './siblings.js';
 
 export function createSocketServer(httpServer, { settings, db, log }) {
@@ -53,8 +53,8 @@ export function mountEvents(events, perform, services) {
   const { io, log } = services;
 
   async function identify(socket) {
-    const { token } = socket.handshake.auth;
-    const tokenHash = typeof token === 'string' && hashSecret(token);
+    const { auth, headers } = socket.handshake;
+    const tokenHash = typeof auth.token === 'string' ? hashSecret(auth.token) : bearerHash(headers);
     const actor = tokenHash && (await services.findActor(tokenHash));
     if (!actor) throw notAllowed('unauthenticated');
     return { userId: actor.userId, tokenHash };

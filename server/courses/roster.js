@@ -85,7 +85,7 @@ export const rosterRoutes = [
     schema: aboutCourse(),
     async handler({ actor }, { db }) {
       const members = await db.rows(
-        `select user_id, display_name, email, role, added_at, user_id = owner_id as owner
+        `select course_id, user_id, display_name, email, role, added_at, user_id = owner_id as owner
          from memberships join users on users.id = user_id join courses on courses.id = course_id
          where course_id = $1 and removed_at is null`,
         [actor.courseId],

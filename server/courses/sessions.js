@@ -5,14 +5,15 @@ import { aboutCourse, aboutSession } from '#rules/fields.js';
 
 import { goLive } from '../classroom/lifecycle.js';
 import { announceSeats, lockSession } from '../classroom/seats.js';
-import { SESSION_SQL, sessionView } from '../classroom/views.js';
+import { readSession, SESSION_SQL, sessionView } from '../classroom/views.js';
+import { meetingRefOf } from '../conference/meeting.js';
 import { conflict, invalid } from '../core/errors.js';
 import { route } from '../core/operations.js';
 import { announceCourse } from './announce.js';
 import { refuseIfArchived } from './courses.js';
 
 const showSession = async ({ db, settings }, sessionId) =>
-  sessionView(await db.row(`${SESSION_SQL} where sessions.id = $1`, [sessionId]), settings);
+  sessionView(await readSession(db, sessionId), settings);
 
 async function insertSession(tx, services, details) {
   const { courseId, clientId, startsAt, durationMin, meetingLinks } = details;
@@ -66,7 +67,10 @@ export const sessionRoutes = [
   route('GET /sessions/:sessionId', {
     capability: 'knock',
     schema: aboutSession(),
-    handler: ({ input }, services) => showSession(services, input.sessionId),
+    handler: async ({ actor }, services) => ({
+      ...(await showSession(services, actor.sessionId)),
+      ...(actor.inClass && { meetingRef: await meetingRefOf(actor, services) }),
+    }),
   }),
 
   route('DELETE /sessions/:sessionId', {

@@ -3,7 +3,7 @@ import { clamp } from 'date-fns';
 import { attendanceOf, classTime } from '#rules/attendance.js';
 import { aboutSession } from '#rules/fields.js';
 
-import { SESSION_SQL, sessionView } from '../classroom/views.js';
+import { readSession, sessionView } from '../classroom/views.js';
 import { notFound } from '../core/errors.js';
 import { route } from '../core/operations.js';
 import { countContributions, participationIn } from './participation.js';
@@ -36,6 +36,7 @@ async function takeAttendance({ db, clock }, session, { students, studentIds }) 
     judgedFrom: new Date(from),
     judgedTo: clamp(now, { start: from, end: to }),
     students: students.map(({ userId, name, enrolledAt }, place) => ({
+      sessionId: session.id,
       userId,
       name,
       ...attendanceOf(session, { events: presence[place], enrolledAt }, now),
@@ -49,7 +50,7 @@ export const attendanceRoute = route('GET /sessions/:sessionId/attendance', {
   schema: aboutSession(),
   async handler({ actor }, services) {
     const { db, settings } = services;
-    const session = await db.row(`${SESSION_SQL} where sessions.id = $1`, [actor.sessionId]);
+    const session = await readSession(db, actor.sessionId);
     if (!session) throw notFound('That class was cancelled.');
     const readable = await readableStudents(db, actor);
     return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { open } from 'node:fs/promises';
+import fs from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import { addDays, addHours, subDays } from 'date-fns';
@@ -29,6 +29,13 @@ async function refuseIfOverQuota(db, userId, bytes, now) {
   throw tooLarge(`One account can upload ${quota}, and this file would pass that.`);
 }
 
+async function refuseIfDiskIsLow({ settings, log }) {
+  const { bavail, bsize } = await fs.statfs(settings.uploadsDir);
+  if (bavail * bsize >= UPLOADS.reserveBytes) return;
+  log.warn(`Uploads are refused until there is more room on the disk of ${settings.uploadsDir}`);
+  throw unavailable("The server's disk is nearly full. Tell whoever runs it, and try again later.");
+}
+
 /** Streams the form's file into the uploads folder, where it is on the disk when this resolves. */
 async function saveToDisk({ req, res }, id, { settings, log }) {
   const readForm = multer({
@@ -51,7 +58,7 @@ async function saveToDisk({ req, res }, id, { settings, log }) {
   }
   if (!req.file) throw unreadable();
 
-  const folder = await open(settings.uploadsDir);
+  const folder = await fs.open(settings.uploadsDir);
   await folder.sync().finally(() => folder.close());
   // Phones percent-encode the name in the file's own header, so the app also sends it as a field.
   const name = typeof req.body.name === 'string' ? req.body.name : req.file.originalname;
@@ -79,6 +86,7 @@ export const uploadRoute = route('POST /uploads', {
     const leastBytes = Math.max(1, Number(req.get('content-length') ?? 0) - FORM_BYTES);
     if (leastBytes > LIMITS.fileBytes) throw tooLarge(TOO_LARGE_MESSAGE);
     await refuseIfOverQuota(db, actor.userId, leastBytes, clock.now());
+    await refuseIfDiskIsLow(services);
 
     const id = randomUUID();
     // Set first, so that even a server killed halfway leaves no stray bytes for long.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
+import fs, { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
@@ -135,6 +135,14 @@ test('the quota holds against uploads made together, and frees up with time', as
   assert.match(refusals[0], /2 GB in 30 days/);
   await advance(UPLOADS.quotaDays * DAY + HOUR);
   assert.equal((await upload(person, 'a.txt', '12345')).size, 5);
+});
+
+test('uploads stop before they fill the disk that the database may share', async (t) => {
+  const person = await school.signUp('Ada');
+  const before = await filesOnDisk();
+  t.mock.method(fs, 'statfs', async () => ({ bsize: 1024 ** 2, bavail: 100 }));
+  await assert.rejects(upload(person, 'a.txt', 'a'), { status: 503, message: /nearly full/ });
+  assert.deepEqual(await filesOnDisk(), before);
 });
 
 test('an upload is removed in the end, unless something has referred to it', async () => {
