@@ -6,9 +6,9 @@ import { AboveSheets } from '@/components/AboveSheets';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
-import { Overlay } from '@/components/Overlay';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { TopOverlay } from '@/components/TopOverlay';
 import { RADIUS, SHADOW, SPACE } from '@/constants/theme';
 import { themed } from '@/hooks/useTheme';
 import { useQuestion } from '@/services/feedback';
@@ -16,8 +16,12 @@ import { useQuestion } from '@/services/feedback';
 function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer }) {
   const styles = useStyles();
   return (
-    <Overlay title={title} onClose={() => answer(false)}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+    <TopOverlay title={title} onClose={() => answer(false)}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centered}
+      >
         <Stack style={styles.dialog}>
           <Icon
             name={danger ? 'alert-circle' : 'help-circle'}
@@ -47,7 +51,7 @@ function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', danger
           </Row>
         </Stack>
       </ScrollView>
-    </Overlay>
+    </TopOverlay>
   );
 }
 

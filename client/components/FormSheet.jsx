@@ -25,7 +25,6 @@ export function FormSheet({
     onClose();
   }
 
-  // The question sits in the sheet, because iOS shows one modal at a time.
   const footerFor = (values) => (
     <>
       {askedAbout === values && (

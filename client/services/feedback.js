@@ -3,10 +3,7 @@ import { create } from 'zustand';
 
 export const useQuestion = create(() => ({ question: null }));
 
-/**
- * Asks `{ title, message, confirmLabel, danger }` in the app's one dialog, and resolves to the
- * answer. iOS shows one modal at a time, so close any Sheet first.
- */
+/** Asks `{ title, message, confirmLabel, danger }` in the app's one dialog. Gives the answer. */
 export function askToConfirm(question) {
   useQuestion.getState().question?.answer(false);
   return new Promise((resolve) => {
