@@ -42,6 +42,8 @@ export function Input({ label, hideLabel, hint, error, grow, style, ...props }) 
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        // iOS brings a box out from under the keyboard only if the box does not scroll by itself.
+        scrollEnabled={!props.multiline}
         placeholderTextColor={colors.muted}
         style={[styles.box, props.multiline && styles.multiline, error && styles.invalid, style]}
         {...props}

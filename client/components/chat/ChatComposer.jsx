@@ -9,6 +9,9 @@ import { setDraft, useChat } from '@/stores/chat';
 import { countOf } from '@/utils/wording';
 import { LIMITS } from '#rules/limits.js';
 
+// In Safari, only this code marks the Enter that picks a word in Japanese or Chinese typing.
+const INPUT_METHOD_KEY = 229;
+
 export function ChatComposer({ audience }) {
   const draft = useChat((state) => state.draft);
   const excess = draft.trim().length - LIMITS.chatLength;
@@ -17,8 +20,8 @@ export function ChatComposer({ audience }) {
 
   // Browsers do not submit a box of several lines by themselves.
   function sendOnEnter(event) {
-    const { key, shiftKey, isComposing } = event.nativeEvent;
-    if (key !== 'Enter' || shiftKey || isComposing) return;
+    const { key, keyCode, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === INPUT_METHOD_KEY) return;
     event.preventDefault();
     submit();
   }
@@ -29,6 +32,7 @@ export function ChatComposer({ audience }) {
         grow
         hideLabel
         multiline
+        scrollEnabled
         label="Message"
         placeholder={`Message ${audience}`}
         enterKeyHint="send"

@@ -28,7 +28,6 @@ function MessageFields() {
     <>
       <Input
         multiline
-        scrollEnabled={false}
         label="Message"
         placeholder="Instructions, a question or a link"
         value={body}
