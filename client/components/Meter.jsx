@@ -9,6 +9,7 @@ export function Meter({ label, value, max, color = 'berry' }) {
   const percent = max > 0 ? Math.min(100, Math.round((100 * value) / max)) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
