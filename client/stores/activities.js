@@ -33,7 +33,7 @@ export const activitiesSlice = {
 };
 
 const newestFirst = ({ byId }) =>
-  Object.values(byId).sort((a, b) => b.launchedAt.localeCompare(a.launchedAt));
+  Object.values(byId).sort((a, b) => Date.parse(b.launchedAt) - Date.parse(a.launchedAt));
 
 export const withProgress = (state) => newestFirst(state).filter((activity) => activity.rooms);
 

@@ -1,4 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz';
+import { format } from 'date-fns-tz';
 
 /** "1 room", "2 rooms" */
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
@@ -13,6 +13,8 @@ export function clockText(totalSeconds) {
 
 export const localZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-/** A moment in the user's zone, by default as "Wed 6 Jan, 9:30 AM". */
-export const whenText = (moment, pattern = 'EEE d MMM, p') =>
-  formatInTimeZone(moment, localZone(), pattern);
+/**
+ * A moment in the user's zone, by default as "Wed 6 Jan, 9:30 AM". Naming that zone would go through
+ * Intl, which on phones is slow and refuses some names.
+ */
+export const whenText = (moment, pattern = 'EEE d MMM, p') => format(moment, pattern);
