@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { pickFile, uploadFile } from '@/services/files';
+import { useAccount } from '@/stores/account';
 import { sendToClass } from '@/stores/classroom';
 import { PUSH_EVENTS } from '#rules/pushes.js';
 
@@ -39,6 +40,10 @@ export function claimDraft(owner) {
   removeAttachment();
   set({ ...BLANK, owner });
 }
+
+useAccount.subscribe(({ user }, before) => {
+  if (before.user && !user) claimDraft(null);
+});
 
 export const setDraftBody = (body) => set({ body });
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -7,6 +8,7 @@ import { PushNotice } from '@/components/pushes/PushNotice';
 import { RoomReceipt } from '@/components/pushes/RoomReceipt';
 import { unreachable } from '@/services/failures';
 import { send } from '@/services/socket';
+import { forgetSignIn, rememberSignIn } from '@/stores/account';
 import { useBreakouts } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 import { pushesSlice } from '@/stores/pushes';
@@ -115,4 +117,16 @@ test('a draft outlives the composer, but is not shown to the next person on the 
   expect(openAs('ines')).toHaveDisplayValue('Half a thought');
   screen.unmount();
   expect(openAs('tam')).toHaveDisplayValue('');
+});
+
+test('signing out takes a draft off the device', async () => {
+  const stored = () => AsyncStorage.getItem('push-draft');
+  rememberSignIn({ token: 'ines', user: { id: 'ines' } });
+  sitAs('ines');
+  render(<PushComposer onClose={() => {}} />);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'The answer is B');
+  expect(await stored()).toContain('The answer is B');
+
+  await act(async () => void forgetSignIn());
+  expect(await stored()).not.toContain('The answer is B');
 });
