@@ -1,11 +1,8 @@
-import { showFailure } from '@/services/feedback';
+import { command } from '@/services/classCommands';
 import { useBreakouts } from '@/stores/breakouts';
-import { sendToClass, useClassroom } from '@/stores/classroom';
+import { useClassroom } from '@/stores/classroom';
 import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
 import { placeArrivals } from '#rules/roomAssignment.js';
-
-/** Resolves to the result, or shows the failure and resolves to nothing. */
-const command = (name, fields) => sendToClass(name, fields).catch(showFailure);
 
 export const openRooms = (plan) => command(BREAKOUT_EVENTS.open, plan);
 export const closeAllRooms = () => command(BREAKOUT_EVENTS.close);

@@ -5,7 +5,7 @@ import { sendToClass, useClassroom } from '@/stores/classroom';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 
 /** The server announces the change to everyone, so only a failure needs showing here. */
-const command = (name, fields) => sendToClass(name, fields).catch(showFailure);
+export const command = (name, fields) => sendToClass(name, fields).catch(showFailure);
 
 export const setHand = (raised) => command(CLASS_EVENTS.raiseHand, { raised });
 export const lowerHand = (userId) => command(CLASS_EVENTS.lowerHands, { userIds: [userId] });

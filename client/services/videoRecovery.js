@@ -1,3 +1,4 @@
+import { command } from '@/services/classCommands';
 import { showFailure } from '@/services/feedback';
 import { sendToClass, useClassroom } from '@/stores/classroom';
 import { FROM_PAGE, ON_DEVICE, setEntry, useConference } from '@/stores/conference';
@@ -16,7 +17,7 @@ export function noteStatus(status) {
   setState(status === 'live' ? { status, failures: 0 } : { status });
 }
 
-export function reloadMeeting() {
+function reloadMeeting() {
   clearTimeout(retryTimer);
   // Only a tap can start sharing a screen again.
   setEntry('wanted', 'screen', false);
@@ -30,7 +31,7 @@ const fallBack = (apart) => sendToClass(VIDEO_EVENTS.fallBack, { apart });
 
 export const openBackupRoom = () => fallBack(true).catch(showFailure);
 export const returnToClass = () => fallBack(false).catch(showFailure);
-export const moveClassToThem = () => sendToClass(VIDEO_EVENTS.moveClass).catch(showFailure);
+export const moveClassToThem = () => command(VIDEO_EVENTS.moveClass);
 
 /** Retries by itself. When a retry fails too, it opens the backup room if there is one. */
 export function noteFailure() {

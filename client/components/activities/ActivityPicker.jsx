@@ -12,8 +12,7 @@ import { useActivityList, useLaunchInClass } from '@/hooks/useActivities';
 import { useOpenRooms } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 import { factsOf, TARGETS } from '@/utils/activities';
-
-const idsOf = (rooms) => rooms.map((room) => room.id);
+import { idsOf } from '@/utils/lists';
 
 function LaunchButton({ draft, roomIds, onLaunched }) {
   const { mutate, isPending, error } = useLaunchInClass(draft, roomIds, onLaunched);

@@ -14,10 +14,6 @@ const MARKS = {
 
 export const roleFor = (kind) => (kind === 'multi' ? 'checkbox' : 'radio');
 
-/** The list of picks after a tap on one option of a multiple choice. */
-export const toggled = (picks, index) =>
-  picks.includes(index) ? picks.filter((pick) => pick !== index) : [...picks, index];
-
 export function OptionMark({ role, selected }) {
   return (
     <Icon name={MARKS[role][Number(selected)]} size={24} color={selected ? 'berry' : 'muted'} />

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { OptionMark, roleFor, toggled } from '@/components/activities/OptionRow';
+import { OptionMark, roleFor } from '@/components/activities/OptionRow';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/Input';
@@ -8,6 +8,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TARGET } from '@/constants/theme';
+import { toggled } from '@/utils/lists';
 import { ACTIVITY_LIMITS } from '#rules/activities.js';
 
 const KEY_HINTS = { radio: 'mark the correct one', checkbox: 'mark all that are correct' };

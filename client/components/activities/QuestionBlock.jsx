@@ -1,13 +1,14 @@
 import { memo } from 'react';
 
 import { FileAnswer } from '@/components/activities/FileAnswer';
-import { OptionRow, roleFor, toggled } from '@/components/activities/OptionRow';
+import { OptionRow, roleFor } from '@/components/activities/OptionRow';
 import { Badge } from '@/components/Badge';
 import { Divider } from '@/components/Card';
 import { Input } from '@/components/Input';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { pointsText, scoreText } from '@/utils/activities';
+import { toggled } from '@/utils/lists';
 import { ACTIVITY_LIMITS, isChoice } from '#rules/activities.js';
 
 const { answerLength } = ACTIVITY_LIMITS;

@@ -12,6 +12,7 @@ import { TextField } from '@/components/Input';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE, TARGET } from '@/constants/theme';
+import { toggled } from '@/utils/lists';
 import { countOf } from '@/utils/wording';
 import { roomName } from '#rules/breakouts.js';
 
@@ -37,12 +38,6 @@ export function PlannedRoom({ room, planner }) {
   const [renaming, setRenaming] = useState(false);
   const { selectedIds, select } = planner;
   const isElsewhere = (id) => room.members.every(({ userId }) => userId !== id);
-  const toggle = (userId) =>
-    select(
-      selectedIds.includes(userId)
-        ? selectedIds.filter((id) => id !== userId)
-        : [...selectedIds, userId],
-    );
   return (
     <Card role="group" aria-label={room.name} style={styles.card}>
       <Row gap="tight" style={styles.heading}>
@@ -80,7 +75,7 @@ export function PlannedRoom({ room, planner }) {
                   label={name}
                   selected={selectedIds.includes(userId)}
                   style={styles.chip}
-                  onPress={() => toggle(userId)}
+                  onPress={() => select(toggled(selectedIds, userId))}
                 />
               </View>
             )}

@@ -25,7 +25,7 @@ const WIDTH_FOR_LABELS = 350;
 const NOWHERE = { x: 0, y: 0, width: 0, height: 0 };
 const MOVED = 'Your room has changed. Close the other window, and open this room’s meeting.';
 
-function Platform({ url, mayCapture }) {
+function PlatformPage({ url, mayCapture }) {
   const [loaded, setLoaded] = useState(false);
 
   useEffect(() => noteStatus('connecting'), []);
@@ -109,7 +109,7 @@ function Room({ meeting: { meetingRef, hasBackup, apart }, width }) {
           action={hasMoved && openWindow}
         />
       ) : (
-        <Platform key={`${loads} ${meetingRef}`} url={meetingRef} mayCapture={verified} />
+        <PlatformPage key={`${loads} ${meetingRef}`} url={meetingRef} mayCapture={verified} />
       )}
       {width > 0 && (
         <WaysOut actions={actions.filter(Boolean)} labelled={width >= WIDTH_FOR_LABELS} />

@@ -13,14 +13,13 @@ import { showToast } from '@/services/feedback';
 import { useOpenRooms } from '@/stores/breakouts';
 import { useClassroom } from '@/stores/classroom';
 import { claimDraft, setDraftBody, usePushDraft } from '@/stores/pushDraft';
+import { idsOf } from '@/utils/lists';
 import { roomsText } from '#rules/pushes.js';
 
 const CONTENTS = [
   { value: 'message', label: 'Message or file' },
   { value: 'activity', label: 'Activity' },
 ];
-
-const idsOf = (rooms) => rooms.map((room) => room.id);
 
 function MessageFields() {
   const body = usePushDraft((draft) => draft.body);

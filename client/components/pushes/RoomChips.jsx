@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themed } from '@/hooks/useTheme';
+import { toggled } from '@/utils/lists';
 import { roomsText } from '#rules/pushes.js';
 
 const ROW_HEIGHT = TARGET + SPACE.tight;
@@ -33,8 +34,6 @@ export function RoomChips({ rooms, chosen, onChange }) {
   const styles = useStyles();
   const maxHeight = heightOn(useWindowDimensions());
   const width = `${100 / columnsFor(rooms, useIsNarrow())}%`;
-  const toggle = (room) =>
-    onChange(chosen.includes(room) ? chosen.filter((other) => other !== room) : [...chosen, room]);
   return (
     <Stack role="group" aria-label="Rooms" gap="tight">
       <Row gap="tight">
@@ -56,7 +55,7 @@ export function RoomChips({ rooms, chosen, onChange }) {
               label={room.name}
               selected={chosen.includes(room)}
               style={styles.chip}
-              onPress={() => toggle(room)}
+              onPress={() => onChange(toggled(chosen, room))}
             />
           </View>
         ))}
