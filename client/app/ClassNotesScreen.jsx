@@ -2,14 +2,13 @@ import { ClassNotes } from '@/components/breakouts/ClassNotes';
 import { Card } from '@/components/Card';
 import { Fetched } from '@/components/Fetched';
 import { Screen, ScrollBody } from '@/components/Screen';
-import { BREAKOUTS } from '@/config/endpoints/breakouts';
+import { usePastRooms } from '@/hooks/useBreakoutHistory';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useResource } from '@/hooks/useResource';
 import { whenText } from '@/utils/wording';
 
 export function ClassNotesScreen({ route }) {
   const { sessionId } = route.params;
-  const query = useResource(BREAKOUTS.rooms(sessionId));
+  const query = usePastRooms(sessionId);
   const { session, role } = query.data ?? {};
   const toCourses = useGoBack();
   const toCourse = useGoBack('Course', { courseId: session?.courseId });

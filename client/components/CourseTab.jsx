@@ -2,14 +2,13 @@ import { use } from 'react';
 
 import { Fetched } from '@/components/Fetched';
 import { Screen } from '@/components/Screen';
-import { COURSES } from '@/config/endpoints/courses';
 import { CourseIdContext } from '@/contexts/courseId';
+import { useCourse } from '@/hooks/useCourses';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useResource } from '@/hooks/useResource';
 
 /** The frame of one of a course's tabs. It shows `children(course)` once the course has loaded. */
 export function CourseTab({ title, icon, children }) {
-  const query = useResource(COURSES.one(use(CourseIdContext)));
+  const query = useCourse(use(CourseIdContext));
   const subtitle = [query.data?.title, query.data?.term].filter(Boolean).join(' · ');
   return (
     <Screen title={title} subtitle={subtitle} icon={icon} onBack={useGoBack()}>

@@ -9,9 +9,11 @@ import { queryClient } from '@/services/queries';
 
 export const useCourses = () => useResource(COURSES.all);
 
+export const useCourse = (courseId) => useResource(COURSES.one(courseId));
+
 /** Leaves a course's screens, saying why, as soon as the server no longer shows it. */
 export function useLeaveWhenRefused(courseId) {
-  const { error, isFetching } = useResource(COURSES.one(courseId));
+  const { error, isFetching } = useCourse(courseId);
   const goBack = useGoBack();
   const leave = useEffectEvent(() => {
     queryClient.setQueriesData({ queryKey: [COURSES.all] }, (courses) =>

@@ -1,5 +1,5 @@
 import { ACTIVITIES } from '@/config/endpoints/activities';
-import { COURSES } from '@/config/endpoints/courses';
+import { useCourse } from '@/hooks/useCourses';
 import { useChange, useResource } from '@/hooks/useResource';
 import { api } from '@/services/api';
 import { showToast } from '@/services/feedback';
@@ -11,7 +11,7 @@ export const useActivity = (activityId) => useResource(ACTIVITIES.one(activityId
 
 /** Undefined until the course has loaded. */
 export function useMayGrade(courseId) {
-  const { data: course } = useResource(COURSES.one(courseId));
+  const { data: course } = useCourse(courseId);
   return course && canInCourse('grade', course);
 }
 

@@ -9,12 +9,13 @@ import { whenText } from '@/utils/wording';
 
 export const useSessions = (course) => useResource(COURSES.sessions(course.id));
 
+export const useStartClass = (sessionId, onSuccess) =>
+  useChange(() => api.post(SESSIONS.start(sessionId)), { onSuccess });
+
 export function useSessionActions({ id: sessionId, startsAt, due }) {
   const navigation = useNavigation();
   const open = (screen) => navigation.navigate(screen, { sessionId });
-  const starting = useChange(() => api.post(SESSIONS.start(sessionId)), {
-    onSuccess: () => open('Classroom'),
-  });
+  const starting = useStartClass(sessionId, () => open('Classroom'));
   const cancelling = useChange(() => api.delete(SESSIONS.one(sessionId)));
 
   async function start() {

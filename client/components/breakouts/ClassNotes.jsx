@@ -7,9 +7,8 @@ import { Fetched } from '@/components/Fetched';
 import { PastPushes } from '@/components/pushes/PastPushes';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { BREAKOUTS } from '@/config/endpoints/breakouts';
 import { SPACE } from '@/constants/theme';
-import { useResource } from '@/hooks/useResource';
+import { usePastRooms } from '@/hooks/useBreakoutHistory';
 import { useClassroom } from '@/stores/classroom';
 import { whenText } from '@/utils/wording';
 
@@ -62,7 +61,7 @@ export function ClassNotes({ sessionId, rooms, firstRoomId = null }) {
 /** The same notes during class, starting at the latest room, for reporting back. */
 export function NotesPanel() {
   const sessionId = useClassroom((state) => state.session?.id);
-  const query = useResource(BREAKOUTS.rooms(sessionId), { gcTime: 0 });
+  const query = usePastRooms(sessionId);
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.panel}>
       <Fetched query={query}>

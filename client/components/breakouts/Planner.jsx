@@ -11,9 +11,8 @@ import { Fetched } from '@/components/Fetched';
 import { IconButton } from '@/components/IconButton';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { BREAKOUTS } from '@/config/endpoints/breakouts';
 import { SPACE } from '@/constants/theme';
-import { useResource } from '@/hooks/useResource';
+import { usePlanOptions } from '@/hooks/useBreakoutHistory';
 import { useRoomPlanner } from '@/hooks/useRoomPlanner';
 import { useClassroom } from '@/stores/classroom';
 import { countOf } from '@/utils/wording';
@@ -106,8 +105,7 @@ function Plan({ options }) {
 
 export function Planner() {
   const sessionId = useClassroom((state) => state.session?.id);
-  // Not cached: the last round is another one each time that this shows.
-  const query = useResource(BREAKOUTS.options(sessionId), { gcTime: 0 });
+  const query = usePlanOptions(sessionId);
   return (
     <Fetched query={query}>
       {(options) =>

@@ -6,11 +6,9 @@ import { IconButton } from '@/components/IconButton';
 import { EarlyArrivals } from '@/components/people/EarlyArrivals';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { SESSIONS } from '@/config/endpoints/sessions';
 import { SPACE } from '@/constants/theme';
-import { useChange } from '@/hooks/useResource';
+import { useStartClass } from '@/hooks/useSessions';
 import { useColors } from '@/hooks/useTheme';
-import { api } from '@/services/api';
 import { useAccount } from '@/stores/account';
 import { enterClass, useCanInClass, useClassroom } from '@/stores/classroom';
 import { whenText } from '@/utils/wording';
@@ -45,7 +43,7 @@ export function Doorstep({ phase, session }) {
   const entering = useClassroom((state) => state.pastDoor);
   const verified = useAccount((account) => account.user?.verified);
   const colors = useColors();
-  const start = useChange(() => api.post(SESSIONS.start(session.id), {}));
+  const start = useStartClass(session.id);
   const [title, detail] = WORDS[mayStart ? 'earlyStaff' : phase];
   return (
     <Stack grow>
