@@ -14,6 +14,19 @@ const mayNotImport = (folder, others) => ({
   },
 });
 
+// Hermes, or the Safari of an older iPad, has none of these, and no test here would notice.
+const TOO_NEW = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'toWellFormed', 'isWellFormed', 'groupBy'],
+  ...['withResolvers', 'fromAsync', 'canParse', 'union', 'intersection', 'difference'],
+  ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames'],
+].map((property) => ({ property, message: 'Some phones lack it.' }));
+
+const BROWSER_ONLY = ['window', 'document', 'navigator', 'location', 'localStorage', 'crypto'].map(
+  (name) => ({ name, message: 'Phones lack it. Use it in a .web twin.' }),
+);
+
+const TESTS = ['**/*.test.*', 'client/testing/**'];
+
 export default defineConfig([
   globalIgnores(['dist', '.expo', 'test-results', 'playwright-report', 'coverage']),
   js.configs.recommended,
@@ -36,6 +49,28 @@ export default defineConfig([
   {
     files: ['client/**/*.test.*', 'client/testing/**'],
     languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['client/**', 'meeting/**', 'rules/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...TOO_NEW] },
+  },
+  {
+    files: ['client/**', 'rules/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-globals': ['error', ...BROWSER_ONLY] },
+  },
+  {
+    files: ['client/app/**', 'client/components/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: ['@/services/api', '@/config/endpoints/*'], message: 'Use a hook.' }],
+        },
+      ],
+    },
   },
   // Playwright names its fixture callback `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
