@@ -1,19 +1,24 @@
+import { randomUUID } from 'node:crypto';
+
 import { holdPodiumAfterDrop } from './podium.js';
 import { announceSeats, userIdsOf } from './seats.js';
 
 // Leases run on the database's clock, the one that all servers share.
 const LEASE = `interval '20 seconds'`;
 
-export async function openConnection(tx, { sessionId, userId }, at) {
-  const { connectionId } = await tx.row(
+/** Gives the id of a new connection for each `{ userId, at }`. */
+export async function openConnections(tx, sessionId, arrivals) {
+  const connectionIds = arrivals.map(() => randomUUID());
+  await tx.rows(
     `with opened as (
-       insert into connections (session_id, user_id, heard_at, lease_until)
-       values ($1, $2, $3, now() + ${LEASE}) returning id)
+       insert into connections (id, user_id, heard_at, session_id, lease_until)
+       select *, $1, now() + ${LEASE} from unnest($2::uuid[], $3::uuid[], $4::timestamptz[])
+       returning id, user_id, heard_at)
      insert into presence_events (session_id, user_id, kind, connection_id, at)
-     select $1, $2, 'join', id, $3 from opened returning connection_id`,
-    [sessionId, userId, at],
+     select $1, user_id, 'join', id, heard_at from opened`,
+    [sessionId, connectionIds, userIdsOf(arrivals), arrivals.map(({ at }) => at)],
   );
-  return connectionId;
+  return connectionIds;
 }
 
 /** Records these connections as left at `at`, or for null as cut off at their last heartbeat. */

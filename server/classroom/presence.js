@@ -1,57 +1,22 @@
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { aboutSession, flag } from '#rules/fields.js';
-import { LIMITS, RATES } from '#rules/limits.js';
+import { RATES } from '#rules/limits.js';
 
-import { tooFast } from '../core/errors.js';
 import { event } from '../core/operations.js';
+import { arrive } from './arrivals.js';
 import {
   closeConnections,
   giveUpConnection,
-  openConnection,
   renewConnections,
   sweepConnections,
 } from './connections.js';
 import { attach, attachedSockets, detach } from './devices.js';
-import { admit, skipsLobby } from './lobby.js';
+import { skipsLobby } from './lobby.js';
 import { settlePodium } from './podium.js';
-import { announceSeats, lockUnendedSession } from './seats.js';
-
-async function refuseIfLobbyIsFull(tx, session, userId) {
-  const { waiting } = await tx.row(
-    `select count(*) as waiting from seats
-     where session_id = $1 and status = 'waiting' and user_id <> $3
-       and not exists (select from memberships where course_id = $2 and user_id = seats.user_id)`,
-    [session.id, session.courseId, userId],
-  );
-  if (waiting >= LIMITS.waitingNonMembers) throw tooFast('The lobby is full. Try again later.');
-}
 
 /** Whether joining would put a newcomer on the stage without a moment to check their devices. */
 const walksStraightIn = ({ session, seats }, { userId, role }) =>
   session.state === 'live' && !seats.has(userId) && skipsLobby(session, role);
-
-/** Finds or makes the actor's seat and opens a connection to it. */
-async function arrive(tx, services, actor) {
-  const { sessionId, userId, role } = actor;
-  const now = services.clock.now();
-  const session = await lockUnendedSession(tx, sessionId, { shared: role !== 'instructor' });
-  const seat = await tx.row(
-    `insert into seats (session_id, user_id, knocked_at) values ($1, $2, $3)
-     on conflict (session_id, user_id) do update set knocked_at = seats.knocked_at
-     returning status`,
-    [sessionId, userId, now],
-  );
-  const connectionId = await openConnection(tx, actor, now);
-
-  if (skipsLobby(session, role, seat.status)) {
-    await admit(tx, services, session, [userId]);
-  } else if (seat.status === 'waiting' && !role) {
-    await refuseIfLobbyIsFull(tx, session, userId);
-  }
-  announceSeats(tx, services, sessionId, [userId]);
-  if (role === 'instructor' && !session.podiumUserId) await settlePodium(tx, services, sessionId);
-  return connectionId;
-}
 
 /** Ends this socket's stay in a class, if it has one, as a drop that it may come back from. */
 async function drop(socket, services, at) {
@@ -81,7 +46,7 @@ export const presenceEvents = [
     schema: aboutSession({ pauseAtDoor: flag() }),
     rate: RATES.knock,
     async handler({ input, actor, socket }, services) {
-      const { db, clock, classrooms } = services;
+      const { clock, classrooms } = services;
       if (socket.disconnected) return;
       await drop(socket, services, clock.now());
       const { classroom, release } = await classrooms.hold(actor.sessionId);
@@ -90,7 +55,7 @@ export const presenceEvents = [
         return { atDoor: true };
       }
       try {
-        const connectionId = await db.transaction((tx) => arrive(tx, services, actor));
+        const connectionId = await arrive(services, classroom, actor);
         attach(socket, { classroom, release, connectionId, heardAt: clock.now() });
       } catch (error) {
         release();

@@ -7,7 +7,7 @@ import { SECOND } from '#rules/limits.js';
 import { openRooms } from '../../simulation/breakouts.js';
 import { serveForTests } from '../../testing/server.js';
 import { eventually, heardBy } from '../../testing/waiting.js';
-import { openConnection } from './connections.js';
+import { openConnections } from './connections.js';
 import { heartbeat } from './presence.js';
 
 const { school, db, services, clock, advance } = await serveForTests();
@@ -88,7 +88,7 @@ test("a dead server's connections are closed once, as of when they were last hea
   const { session, instructor, students } = await school.openClass({ students: 1 });
   const [student] = students;
   const heardAt = clock.now();
-  const orphanId = await openConnection(db, { sessionId: session.id, userId: student.id }, heardAt);
+  const [orphanId] = await openConnections(db, session.id, [{ userId: student.id, at: heardAt }]);
   await advance(30 * SECOND);
   await student.send(CLASS_EVENTS.leave);
   await heartbeat(services);
@@ -133,4 +133,18 @@ test('only a newcomer who would walk straight in can pause at the door', async (
   assert.equal(await statusAfterPausing(late), 'at the door');
   assert.equal(await statusAfterPausing(live.students[0]), 'admitted');
   assert.equal(await statusAfterPausing(await school.signUp('Visitor')), 'waiting');
+});
+
+test('students who come at once on two devices each have one seat, kept by either device', async () => {
+  const { course, session, instructor } = await school.openClass();
+  await instructor.send(CLASS_EVENTS.autoAdmit, { on: true });
+  const phones = await school.enrol(course, 12);
+  const devices = phones.flatMap((phone) => [phone, phone.otherDevice()]);
+  await Promise.all(devices.map((device) => device.connect()));
+  await Promise.all(devices.map((device) => device.enter(session.id)));
+
+  const presentIds = async () => (await instructor.snapshot()).people.map(({ userId }) => userId);
+  await Promise.all([...phones, devices[1]].map((device) => device.send(CLASS_EVENTS.leave)));
+  const staying = [instructor, ...phones.slice(1)].map(({ id }) => id);
+  assert.deepEqual((await presentIds()).sort(), staying.sort());
 });

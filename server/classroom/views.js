@@ -24,8 +24,7 @@ export const sessionView = (session, { publicUrl }) => ({
   classLink: `${publicUrl}/app/class/${session.id}`,
 });
 
-/** A person as their room sees them. It is sent very often, so what is off or empty is left out. */
-export const personView = (seat) => ({
+const describePerson = (seat) => ({
   userId: seat.userId,
   seatNumber: seat.seatNumber,
   name: seat.displayName,
@@ -41,6 +40,18 @@ export const personView = (seat) => ({
   micLock: seat.micLock ?? undefined,
   cameraLocked: seat.cameraLocked || undefined,
 });
+
+const personViews = new WeakMap();
+
+/**
+ * A person as their room sees them. Everyone gets everyone's, so it is made once for each state of
+ * a seat, and what is off or empty is left out.
+ */
+export function personView(seat) {
+  if (!personViews.has(seat))
+    personViews.set(seat, JSON.parse(JSON.stringify(describePerson(seat))));
+  return personViews.get(seat);
+}
 
 export const ownView = (seat) => ({
   ...personView(seat),
