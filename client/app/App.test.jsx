@@ -9,6 +9,7 @@ import { useAccount } from '@/stores/account';
 import { press, settle } from '@/testing/renderClassroom';
 import { refusal, standInServer } from '@/testing/standInServer';
 
+jest.useFakeTimers();
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: jest.fn() }));

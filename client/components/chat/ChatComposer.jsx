@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
     paddingHorizontal: SPACE.large,
     borderRadius: RADIUS.sheet,
-    fieldSizing: 'content',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 });
