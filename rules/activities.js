@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-import { id, instant, line, paragraph, wholeNumber } from './fields.js';
+import { id, instant, line, paragraph, roomIdList, wholeNumber } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const ACTIVITY_EVENTS = {
@@ -128,7 +128,7 @@ export const draftSchema = yup.object({
  */
 export const launchSchema = aboutActivity({
   sessionId: id().nullable().optional(),
-  roomIds: yup.array(id()).min(1, 'Choose at least one room.').max(LIMITS.maxRooms).nullable(),
+  roomIds: roomIdList().nullable(),
 });
 
 function questionNeeds(question, scored) {

@@ -24,7 +24,7 @@ export const BREAKOUT_EVENTS = {
 };
 
 export const CLOSING_COUNTDOWN_MS = 60 * SECOND;
-export const ROOM_NAME_LENGTH = 40;
+const ROOM_NAME_LENGTH = 40;
 export const TIMER_MAX_MINUTES = 180;
 export const HELP_RATE = { points: 10, seconds: 60 };
 

@@ -70,6 +70,14 @@ export const idList = () => yup.array(id()).max(LIMITS.peoplePerRequest).require
 /** A breakout room's id, or null for the main room. */
 export const roomId = () => id().nullable().default(null);
 
+export const CHOOSE_ROOMS = 'Choose at least one room.';
+
+export const roomIdList = () =>
+  yup
+    .array(id())
+    .min(1, CHOOSE_ROOMS)
+    .max(LIMITS.maxRooms, `Choose at most ${LIMITS.maxRooms} rooms.`);
+
 export const flag = () => yup.boolean();
 
 export const wholeNumber = (label, min, max) => {

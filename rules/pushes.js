@@ -1,8 +1,7 @@
 import * as yup from 'yup';
 
-import { aboutSession, id, paragraph, wholeNumber } from './fields.js';
+import { aboutSession, CHOOSE_ROOMS, id, paragraph, roomIdList, wholeNumber } from './fields.js';
 import { fileUrlField } from './files.js';
-import { LIMITS } from './limits.js';
 
 export const PUSH_EVENTS = {
   // Sent by staff, and then by the server to each recipient.
@@ -25,14 +24,8 @@ export const PUSH_LIMITS = {
 
 export const pushId = () => wholeNumber('A push id', 1, Number.MAX_SAFE_INTEGER).required();
 
-const CHOOSE_ROOMS = 'Choose at least one room.';
-
 const content = {
-  roomIds: yup
-    .array(id())
-    .min(1, CHOOSE_ROOMS)
-    .max(LIMITS.maxRooms, `Choose at most ${LIMITS.maxRooms} rooms.`)
-    .required(CHOOSE_ROOMS),
+  roomIds: roomIdList().required(CHOOSE_ROOMS),
   fileUrl: fileUrlField().nullable(),
   body: paragraph('A message', PUSH_LIMITS.bodyLength)
     .default('')

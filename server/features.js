@@ -12,7 +12,8 @@ import uploads from './uploads/index.js';
 /**
  * A feature may have any of:
  * - `routes` and `events`: lists made with `route()` and `event()`.
- * - `deadlines`: `{ kind: (tx, subjectId, services) }`.
+ * - `deadlines`: `{ kind: { lock(tx, id), fire(tx, subject, services) } }`. The subject is what
+ *   `lock` returns, or `{ id }` without one.
  * - `hooks`: `{ name: (tx, details, services) }`, run inside another feature's transaction.
  * - `snapshot({ actor, classroom, seat }, services)`: its part of GET /sessions/:id/classroom,
  *   for someone who is in the class.

@@ -21,3 +21,12 @@ export function heardBy(person, eventName) {
   person.socket.on(eventName, (payload) => payloads.push(payload));
   return payloads;
 }
+
+/** How many queries in this database are waiting for a lock. */
+export async function countBlocked(db) {
+  const { count } = await db.row(
+    `select count(*) from pg_stat_activity
+     where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return count;
+}

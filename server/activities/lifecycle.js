@@ -148,6 +148,8 @@ export const lifecycleRoutes = [
 ];
 
 export const lifecycleDeadlines = {
-  [CHECK]: async (tx, activityId, services) =>
-    keepTime(tx, services, await lockActivity(tx, activityId)),
+  [CHECK]: {
+    lock: lockActivity,
+    fire: (tx, activity, services) => keepTime(tx, services, activity),
+  },
 };

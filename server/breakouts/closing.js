@@ -69,14 +69,13 @@ export async function closeRooms(tx, { sessionId }, services) {
   await movePeople(tx, services, sessionId, moves);
 }
 
-export const closingDeadlines = {
-  async [ROUND_DUE](tx, sessionId, services) {
-    await lockSession(tx, sessionId);
-    const round = await requireRound(tx, sessionId);
-    if (round.closesAt) await closeRooms(tx, { sessionId }, services);
-    else await startCountdown(tx, services, round);
-  },
-};
+async function advanceRound(tx, { id: sessionId }, services) {
+  const round = await requireRound(tx, sessionId);
+  if (round.closesAt) await closeRooms(tx, { sessionId }, services);
+  else await startCountdown(tx, services, round);
+}
+
+export const closingDeadlines = { [ROUND_DUE]: { lock: lockSession, fire: advanceRound } };
 
 const roundEvent = (name, fields, work) =>
   staffEvent(name, fields, async (tx, services, session, input) =>

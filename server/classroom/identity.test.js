@@ -8,7 +8,7 @@ import { moveToRoom, openRooms } from '../../simulation/breakouts.js';
 import { sendPush } from '../../simulation/pushes.js';
 import { classInRooms, monitorOf, roomIdOf } from '../../testing/breakouts.js';
 import { serveForTests } from '../../testing/server.js';
-import { eventually } from '../../testing/waiting.js';
+import { countBlocked, eventually } from '../../testing/waiting.js';
 
 const { school, db, mailbox, advance } = await serveForTests();
 
@@ -80,18 +80,15 @@ test('someone removed while they walk in does not stay in', async () => {
   const { session, instructor } = live;
   const [late] = await school.enrol(live.course, ['Lou']);
   await instructor.send(CLASS_EVENTS.autoAdmit, { on: true });
-  const blocked = () =>
-    db.rows(`select from pg_stat_activity
-             where datname = current_database() and wait_event_type = 'Lock'`);
 
   // Holding the round stalls the arrival after its admission, and before its commit.
   const racing = await db.transaction(async (tx) => {
     await tx.row('select from breakout_rounds where session_id = $1 for update', [session.id]);
     const arrival = late.enter(session.id).catch(() => {});
-    await eventually(async () => assert.equal((await blocked()).length, 1));
+    await eventually(async () => assert.equal(await countBlocked(db), 1));
     let removed = false;
     const removal = remove(live, late).then(() => (removed = true));
-    await eventually(async () => assert.ok(removed || (await blocked()).length === 2));
+    await eventually(async () => assert.ok(removed || (await countBlocked(db)) === 2));
     return [arrival, removal];
   });
   await Promise.all(racing);

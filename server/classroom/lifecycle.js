@@ -74,17 +74,16 @@ function abandonedAt(session, staff, others, now) {
   return now - emptySince >= RECONNECT_GRACE_MS ? staff.leftAt : null;
 }
 
-async function endIfAbandoned(tx, sessionId, services) {
-  const session = await lockSession(tx, sessionId);
+async function endIfAbandoned(tx, session, services) {
   if (session.state !== 'live') return;
   const now = services.clock.now();
   const [staff, others] = [await readSide(tx, session, true), await readSide(tx, session, false)];
   const endedAt = abandonedAt(session, staff, others, now);
   if (endedAt) await endClass(tx, services, session, endedAt);
-  else await setDeadline(tx, OVERDUE, sessionId, addMilliseconds(now, RECONNECT_GRACE_MS));
+  else await setDeadline(tx, OVERDUE, session.id, addMilliseconds(now, RECONNECT_GRACE_MS));
 }
 
-export const lifecycleDeadlines = { [OVERDUE]: endIfAbandoned };
+export const lifecycleDeadlines = { [OVERDUE]: { lock: lockSession, fire: endIfAbandoned } };
 
 export const lifecycleRoutes = [
   route('POST /sessions/:sessionId/start', {

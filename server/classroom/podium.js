@@ -45,7 +45,10 @@ export const holdPodiumAfterDrop = (tx, sessionId, droppedAt) =>
   setDeadline(tx, HOLD_ENDS, sessionId, addMilliseconds(droppedAt, RECONNECT_GRACE_MS));
 
 export const podiumDeadlines = {
-  [HOLD_ENDS]: (tx, sessionId, services) => settlePodium(tx, services, sessionId),
+  [HOLD_ENDS]: {
+    lock: lockSession,
+    fire: (tx, { id }, services) => settlePodium(tx, services, id),
+  },
 };
 
 export const podiumEvents = [

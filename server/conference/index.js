@@ -16,7 +16,7 @@ import { forgetOldTickets, ticketEvent } from './tickets.js';
 
 const FREE_ROOMS = 'video:free-rooms';
 
-async function freeRooms(tx, sessionId, { media, log }) {
+async function freeRooms(tx, { id: sessionId }, { media, log }) {
   const session = await tx.row('select room_name_key from sessions where id = $1', [sessionId]);
   const roomIds = [null, ...(await readRooms(tx, sessionId)).map((room) => room.id)];
   const names = roomIds.map((roomId) => roomName(session, roomId));
@@ -29,7 +29,7 @@ async function freeRooms(tx, sessionId, { media, log }) {
 
 export default {
   events: [ticketEvent, ...backupEvents],
-  deadlines: { [FREE_ROOMS]: freeRooms, ...screenDeadlines },
+  deadlines: { [FREE_ROOMS]: { fire: freeRooms }, ...screenDeadlines },
   hooks: {
     'class:ended': (tx, { sessionId }, { clock }) =>
       setDeadline(tx, FREE_ROOMS, sessionId, addMinutes(clock.now(), 1)),

@@ -22,14 +22,13 @@ export const awaitSharingPage = (services, { sessionId, userId }, socketId) =>
     announceSeats(tx, services, sessionId, [userId]);
   });
 
-export const screenDeadlines = {
-  async [SCREEN_LOST](tx, sessionId, services) {
-    await lockSession(tx, sessionId);
-    const stopped = await tx.rows(
-      `update seats set screen_on = false
-       where session_id = $1 and screen_on and media_socket_id is null returning user_id`,
-      [sessionId],
-    );
-    announceSeats(tx, services, sessionId, userIdsOf(stopped));
-  },
-};
+async function stopLostScreens(tx, session, services) {
+  const stopped = await tx.rows(
+    `update seats set screen_on = false
+     where session_id = $1 and screen_on and media_socket_id is null returning user_id`,
+    [session.id],
+  );
+  announceSeats(tx, services, session.id, userIdsOf(stopped));
+}
+
+export const screenDeadlines = { [SCREEN_LOST]: { lock: lockSession, fire: stopLostScreens } };

@@ -16,8 +16,8 @@ export const clearDeadline = (tx, kind, subjectId) =>
   tx.rows('delete from deadlines where kind = $1 and subject_id = $2', [kind, subjectId]);
 
 /**
- * Returns a function that fires what is due, as `handlers[kind](tx, subjectId, services)`. A
- * deadline is deleted in its handler's transaction, so it fires once however many servers poll.
+ * Returns a function that fires what is due. A deadline is deleted in its handler's transaction, so
+ * it fires once however many servers poll.
  */
 export function deadlineRunner(handlers, services) {
   const { db, clock, log } = services;
@@ -26,11 +26,13 @@ export function deadlineRunner(handlers, services) {
   async function fire({ kind, subjectId }) {
     try {
       await db.transaction(async (tx) => {
+        // The subject comes first, as it does for whoever moves or clears its deadline.
+        const subject = (await handlers[kind].lock?.(tx, subjectId)) ?? { id: subjectId };
         const claimed = await tx.row(
           'delete from deadlines where kind = $1 and subject_id = $2 and due_at <= $3 returning kind',
           [kind, subjectId, clock.now()],
         );
-        if (claimed) await handlers[kind](tx, subjectId, services);
+        if (claimed) await handlers[kind].fire(tx, subject, services);
       });
     } catch (error) {
       log.error({ err: error, kind, subjectId }, 'A deadline failed and will be tried again');

@@ -31,7 +31,7 @@ export async function findOwnUpload(tx, fileUrl, userId) {
 export const eraseBytes = ({ uploadsDir }, uploadId) =>
   rm(path.join(uploadsDir, uploadId), { force: true });
 
-export async function removeUnused(tx, uploadId, { settings }) {
+export async function removeUnused(tx, { id: uploadId }, { settings }) {
   await tx.rows('delete from uploads where id = $1', [uploadId]);
   tx.afterCommit(() => eraseBytes(settings, uploadId));
 }

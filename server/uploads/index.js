@@ -6,7 +6,7 @@ import { uploadRoute } from './receive.js';
 
 export default {
   routes: [uploadRoute, downloadRoute],
-  deadlines: { [UNUSED]: removeUnused },
+  deadlines: { [UNUSED]: { fire: removeUnused } },
 
   async start({ settings }) {
     await mkdir(settings.uploadsDir, { recursive: true, mode: 0o700 });
