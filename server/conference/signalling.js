@@ -86,7 +86,8 @@ export const mediaEvents = [
   pageEvent(
     MEDIA_EVENTS.close,
     { rate: MEDIA_RATES.link, fields: { linkId: id() } },
-    (peer, { linkId }) => peer.links.get(linkId)?.close(),
+    // As a failure, so that a page whose links die at once gets a rest before the next offer.
+    (peer, { linkId }) => peer.links.get(linkId)?.close({ failed: true }),
   ),
 ];
 
