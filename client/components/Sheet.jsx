@@ -18,10 +18,14 @@ export function Sheet({ title, onClose, footer, pinsFooter, children }) {
   const { width, height } = useWindowDimensions();
   const wide = width >= WIDTHS.twoColumns;
   const pinned = Boolean(footer) && (pinsFooter || height >= ROOMY_HEIGHT);
-  const { bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const clearOfNotch = { paddingTop: top, paddingRight: right, paddingLeft: left };
   return (
     <Overlay title={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, clearOfNotch, wide && styles.centered]}
+      >
         <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Text role="heading" variant="dialog" color="berry" style={styles.title}>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { BlankSlate } from '@/components/BlankSlate';
 import { ChatComposer } from '@/components/chat/ChatComposer';
@@ -17,11 +17,12 @@ function useAudience(roomId) {
   return room?.name ?? (roomsAreOpen ? 'the main room' : 'everyone');
 }
 
+/** A tap here puts the keyboard away, which on an iPhone has no key for that. */
 function NoMessages({ audience }) {
   const styles = useStyles();
   const [{ height }, onLayout] = useSize();
   return (
-    <View style={styles.blank} onLayout={onLayout}>
+    <View style={styles.blank} onLayout={onLayout} onTouchEnd={() => Keyboard.dismiss()}>
       {height >= ROOM_FOR_PICTURE ? (
         <BlankSlate
           icon="chatbubbles-outline"

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Bubble, keyOfMessage } from '@/components/chat/Bubble';
 import { EarlierButton } from '@/components/chat/EarlierButton';
+import { List } from '@/components/List';
 import { SPACE } from '@/constants/theme';
 
 const KEEP_READERS_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
@@ -16,7 +17,7 @@ export function MessageList({ messages, hasOlder, loadingOlder, loadOlder }) {
     if (!newest.sentAt) list.current.scrollToOffset({ offset: 0 });
   }, [newest]);
   return (
-    <FlatList
+    <List
       inverted
       ref={list}
       role="log"
@@ -25,7 +26,6 @@ export function MessageList({ messages, hasOlder, loadingOlder, loadOlder }) {
       initialNumToRender={20}
       keyExtractor={keyOfMessage}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_READERS_PLACE}
       contentContainerStyle={styles.messages}
       renderItem={({ item, index }) => <Bubble message={item} previous={newestFirst[index + 1]} />}

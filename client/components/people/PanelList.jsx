@@ -1,5 +1,6 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { List } from '@/components/List';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE, TARGET } from '@/constants/theme';
@@ -7,12 +8,11 @@ import { SPACE, TARGET } from '@/constants/theme';
 /** A list of people that fills a panel. */
 export function PanelList(props) {
   return (
-    <FlatList
+    <List
       tabIndex={0}
       initialNumToRender={14}
       windowSize={5}
       keyExtractor={(person) => person.userId}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
     />

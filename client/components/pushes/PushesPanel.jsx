@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BlankSlate } from '@/components/BlankSlate';
 import { Button } from '@/components/Button';
+import { List } from '@/components/List';
 import { PushCard } from '@/components/pushes/PushCard';
 import { PushComposer } from '@/components/pushes/PushComposer';
 import { SPACE } from '@/constants/theme';
@@ -27,7 +28,7 @@ export function PushesPanel() {
 
   return (
     <>
-      <FlatList
+      <List
         tabIndex={0}
         data={pushes}
         renderItem={renderPush}
