@@ -52,6 +52,10 @@ export function Input({ label, hideLabel, hint, error, grow, style, ...props }) 
   );
 }
 
+export function SearchInput(props) {
+  return <Input hideLabel inputMode="search" autoCorrect={false} {...props} />;
+}
+
 /** An Input bound to the field `name` of the form around it. With `submits`, Enter sends it. */
 export function TextField({ name, submits, ...props }) {
   const { isSubmitting, submitForm } = useFormikContext();

@@ -1,6 +1,6 @@
 import { serverNow } from '@/services/serverClock';
 import { isSubmitted } from '@/utils/answerSheet';
-import { countOf, whenText } from '@/utils/wording';
+import { countOf, unbroken, whenText } from '@/utils/wording';
 import { ACTIVITY_TYPES } from '#rules/activities.js';
 import { hasRunOut } from '#rules/attempts.js';
 import { SECOND } from '#rules/limits.js';
@@ -43,9 +43,6 @@ export function timingText({ automatic, submittedAt, receivedAt }) {
     ? `Submitted ${momentText(submittedAt)}\nArrived ${momentText(receivedAt)}`
     : `Arrived ${momentText(receivedAt)}`;
 }
-
-/** Keeps a short phrase on one line. */
-export const unbroken = (phrase) => phrase.replaceAll(' ', '\u00A0');
 
 export const factsOf = ({ type, questionCount, totalPoints, timeLimitMin, dueAt }) =>
   [

@@ -3,6 +3,9 @@ import { format } from 'date-fns-tz';
 /** "1 room", "2 rooms" */
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
+/** Keeps a short phrase on one line. */
+export const unbroken = (phrase) => phrase.replaceAll(' ', '\u00A0');
+
 /** "0:07", "12:30", "1:02:03" */
 export function clockText(totalSeconds) {
   const seconds = Math.max(0, Math.round(totalSeconds));

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
+import { FileRow } from '@/components/FileRow';
 import { IconButton } from '@/components/IconButton';
-import { FileRow } from '@/components/pushes/FileRow';
 import { pickFileAnswer } from '@/services/answering';
 import { showFailure } from '@/services/feedback';
 import { downloadFile } from '@/services/files';

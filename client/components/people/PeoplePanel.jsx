@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Input } from '@/components/Input';
+import { SearchInput } from '@/components/Input';
 import { CalledOn, HandsQueue } from '@/components/people/HandsQueue';
 import { Moderation } from '@/components/people/Moderation';
 import { ListHeading, PanelList } from '@/components/people/PanelList';
@@ -63,12 +63,9 @@ export function PeoplePanel({ params }) {
             {search === '' && <CalledOn people={people} manageable={manageable} />}
             <ListHeading title={search ? 'Found' : 'In class'} count={found.length} />
             {(people.length >= SEARCH_FROM || search !== '') && (
-              <Input
-                hideLabel
+              <SearchInput
                 label="Search people"
                 placeholder="Search by name"
-                inputMode="search"
-                autoCorrect={false}
                 value={search}
                 onChangeText={setSearch}
               />

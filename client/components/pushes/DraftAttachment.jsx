@@ -1,8 +1,8 @@
 import { Button } from '@/components/Button';
+import { FileRow } from '@/components/FileRow';
 import { IconButton } from '@/components/IconButton';
 import { FieldError } from '@/components/Input';
 import { Meter } from '@/components/Meter';
-import { FileRow } from '@/components/pushes/FileRow';
 import { Stack } from '@/components/Stack';
 import {
   chooseAttachment,

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 
 import { Button } from '@/components/Button';
+import { FileRow } from '@/components/FileRow';
 import { Icon } from '@/components/Icon';
 import { LinkButtons } from '@/components/LinkButtons';
-import { FileRow } from '@/components/pushes/FileRow';
 import { KIND_ICONS } from '@/components/pushes/kinds';
 import { PushReceipts } from '@/components/pushes/PushReceipts';
 import { Row, Stack } from '@/components/Stack';

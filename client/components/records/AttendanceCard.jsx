@@ -7,8 +7,7 @@ import { STATUSES } from '@/components/records/statuses';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';
-import { unbroken } from '@/utils/activities';
-import { clockText, countOf } from '@/utils/wording';
+import { clockText, countOf, unbroken } from '@/utils/wording';
 import { TOP_PARTICIPATION } from '#rules/participation.js';
 
 const countsText = ({ talkSeconds, chatCount, handRaises, responses }) =>

@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ArchivedNotice } from '@/components/courses/ArchivedNotice';
 import { JoinCode } from '@/components/courses/JoinCode';
-import { Input } from '@/components/Input';
+import { SearchInput } from '@/components/Input';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { countOf } from '@/utils/wording';
@@ -44,12 +44,9 @@ export function RosterHeader({ course, members, search, onSearch, onInvite, onSe
           )}
           {(members.length > MOST_WITHOUT_SEARCH || search !== '') && (
             <View style={styles.part}>
-              <Input
-                hideLabel
+              <SearchInput
                 label="Search the roster"
                 placeholder="Search the roster"
-                inputMode="search"
-                autoCorrect={false}
                 value={search}
                 onChangeText={onSearch}
               />

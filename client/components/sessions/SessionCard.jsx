@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Summary, SummaryCard } from '@/components/courses/Summary';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
+import { Summary, SummaryCard } from '@/components/Summary';
 import { Text } from '@/components/Text';
 import { useSessionActions } from '@/hooks/useSessions';
 import { useColors } from '@/hooks/useTheme';
