@@ -1,3 +1,5 @@
+import configPlugins from 'expo/config-plugins.js';
+
 // A phone build takes the same names that the server vouches for. See docs/phone-app.md.
 const { EXPO_PUBLIC_SERVER_URL, IOS_APP_ID, ANDROID_PACKAGE } = { ...process.env };
 
@@ -12,6 +14,14 @@ if (EXPO_PUBLIC_SERVER_URL && !/^https?:\/\/\S+$/.test(EXPO_PUBLIC_SERVER_URL)) 
 const sites = EXPO_PUBLIC_SERVER_URL?.startsWith('https:')
   ? [new URL(EXPO_PUBLIC_SERVER_URL).hostname]
   : [];
+
+// A phone set to Arabic or Hebrew would mirror the tiles and not the video under them, and so put
+// names on the wrong faces.
+const withoutMirroring = (config) =>
+  configPlugins.withAndroidManifest(config, (android) => {
+    android.modResults.manifest.application[0].$['android:supportsRtl'] = 'false';
+    return android;
+  });
 
 export default {
   name: 'Virtual Classroom',
@@ -49,6 +59,7 @@ export default {
   plugins: [
     ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: PURPLE }],
     '@react-native-community/datetimepicker',
+    withoutMirroring,
   ],
   experiments: { baseUrl: '/app' },
 };
