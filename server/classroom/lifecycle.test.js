@@ -1,13 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { BREAKOUT_EVENTS } from '#rules/breakouts.js';
 import { CLASS_EVENTS } from '#rules/classroom.js';
 import { DAY, HOUR, MINUTE } from '#rules/limits.js';
 
-import { answerQuiz, launchQuiz } from '../../simulation/activities.js';
+import {
+  answerQuiz,
+  answersTo,
+  launchQuiz,
+  saveAnswers,
+  submissionOf,
+} from '../../simulation/activities.js';
+import { classInRooms } from '../../testing/breakouts.js';
 import { serveForTests } from '../../testing/server.js';
+import { countBlocked, eventually, heardBy } from '../../testing/waiting.js';
+import { lockSession } from './seats.js';
 
-const { school, advance } = await serveForTests();
+const { school, db, advance } = await serveForTests();
 
 /** How many minutes a class lasted, or "live". */
 async function lengthOf({ session, instructor }) {
@@ -98,4 +108,42 @@ test('a class cannot be ended before it starts, and ending it twice changes noth
   await advance(5 * MINUTE);
   await end();
   assert.equal(await lengthOf({ session, instructor }), 0);
+});
+
+test('leaving the podium just as the class is ended does not deadlock', async () => {
+  const { session, instructor } = await school.openClass();
+  const racing = await db.transaction(async (tx) => {
+    await lockSession(tx, session.id);
+    const ending = instructor.post(`/sessions/${session.id}/end`);
+    await eventually(async () => assert.equal(await countBlocked(db), 1));
+    const leaving = instructor.send(CLASS_EVENTS.leave);
+    await eventually(async () => assert.equal(await countBlocked(db), 2));
+    await assert.doesNotReject(db.rows('select from connections for key share nowait'));
+    return [ending, leaving];
+  });
+  await Promise.all(racing);
+});
+
+test('a quiz keeps its answers when the course is archived and the class ended mid-countdown', async () => {
+  const live = await classInRooms(school);
+  const { course, session, instructor, ada, rooms } = live;
+  const quiz = await launchQuiz(live, { timeLimitMin: 5, roomIds: [rooms[0].id] });
+  await saveAnswers(ada, quiz, answersTo(quiz, 7));
+  await instructor.send(BREAKOUT_EVENTS.close);
+  await instructor.request('PATCH', `/courses/${course.id}`, { archived: true });
+  await instructor.post(`/sessions/${session.id}/end`);
+  await advance(6 * MINUTE);
+  const { points, flagged } = await submissionOf(instructor, quiz, ada);
+  assert.deepEqual([points, flagged], [7, false]);
+});
+
+test('those waiting for a class are told when it is cancelled, and can go to another', async () => {
+  const { course, session, instructor, students } = await school.openClass({ students: 1 });
+  const details = { startsAt: '2099-01-01T09:00Z', durationMin: 60 };
+  const later = await instructor.post(`/courses/${course.id}/sessions`, details);
+  await students[0].enter(later.id);
+  const updates = heardBy(students[0], CLASS_EVENTS.sessionChanged);
+  await instructor.request('DELETE', `/sessions/${later.id}`);
+  await eventually(() => assert.equal(updates.at(-1).state, 'ended'));
+  assert.equal((await students[0].enter(session.id)).me.status, 'admitted');
 });

@@ -13,6 +13,7 @@ import {
 import { attach, attachedSockets, detach } from './devices.js';
 import { skipsLobby } from './lobby.js';
 import { settlePodium } from './podium.js';
+import { lockSeat, lockSession } from './seats.js';
 
 /** Whether joining would put a newcomer on the stage without a moment to check their devices. */
 const walksStraightIn = ({ session, seats }, { userId, role }) =>
@@ -27,6 +28,10 @@ async function drop(socket, services, at) {
 
 /** Leaving on purpose also gives up the podium, a raised hand and a place in the lobby. */
 async function leave(tx, services, { classroom, connectionId }, userId) {
+  const onPodium = classroom.session.podiumUserId === userId;
+  await lockSession(tx, classroom.id, { shared: !onPodium });
+  // Another device of theirs that is arriving is then either seen or kept waiting.
+  await lockSeat(tx, classroom.id, userId);
   await closeConnections(tx, services, [connectionId], services.clock.now());
   await tx.row(
     `with gone as (
@@ -37,7 +42,7 @@ async function leave(tx, services, { classroom, connectionId }, userId) {
      from gone where session_id = $1 and user_id = $2 and status = 'admitted'`,
     [classroom.id, userId],
   );
-  if (classroom.session.podiumUserId === userId) await settlePodium(tx, services, classroom.id);
+  if (onPodium) await settlePodium(tx, services, classroom.id);
 }
 
 export const presenceEvents = [
