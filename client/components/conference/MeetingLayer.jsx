@@ -13,9 +13,11 @@ import { MEETING_PAGE } from '#rules/media.js';
 // It loads before admission, for the device check. Without a ticket it can reach no class.
 function ManagedMeeting({ tiles }) {
   const loads = useConference((state) => state.loads);
+  // Android draws an error page of its own, which would show between the tiles.
+  const lost = useConference(({ status, pageReady }) => status === 'failed' && !pageReady);
   const [frame, onMessage] = useMeetingBridge(tiles);
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable, lost && styles.unseen]}>
       <MeetingFrame
         key={loads}
         ref={frame}
@@ -39,4 +41,7 @@ export function MeetingLayer({ tiles, podium }) {
   return linked ? <LinkedMeeting area={podium} /> : <ManagedMeeting tiles={tiles} />;
 }
 
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+  unseen: { opacity: 0 },
+});
