@@ -19,6 +19,9 @@ function ownFaults({ type, props, children }, holders) {
     ...(type === 'TextInput' && holders.some(swallowsTaps)
       ? [`Beside ${props['aria-label']}, a first tap only closes the keyboard`]
       : []),
+    ...(type === 'TextInput' && holders.some((holder) => holder.props.removeClippedSubviews)
+      ? [`Android detaches ${props['aria-label']} if the keyboard pushes its row out of view`]
+      : []),
   ];
 }
 

@@ -46,6 +46,7 @@ export function MemberList({ course, members, invitations }) {
         keyExtractor={(entry) => entry.userId ?? entry.id}
         renderCard={renderCard}
         windowSize={7}
+        removeClippedSubviews={false}
         ListHeaderComponent={
           <RosterHeader
             course={course}
