@@ -44,6 +44,22 @@ document.addEventListener('keydown', (event) => {
   control.click();
 });
 
+let firstClicked = null;
+
+/**
+ * The first half of a double click can bring another control under the pointer: a dialog's confirm
+ * button, or Admit for the next person in the lobby. The second half was not meant for that.
+ */
+function dropStrayClick(event) {
+  const control = event.target.closest('[tabindex], button, a');
+  if (event.detail === 1) firstClicked = control;
+  if (event.detail !== 2 || control === firstClicked) return;
+  event.preventDefault();
+  event.stopPropagation();
+}
+
+for (const type of ['mousedown', 'click']) window.addEventListener(type, dropStrayClick, true);
+
 // Every tab follows one account, so signing out leaves none open on a shared computer.
 window.addEventListener('storage', ({ key }) => {
   if (key === useAccount.persist.getOptions().name) useAccount.persist.rehydrate();
