@@ -6,6 +6,7 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFocusOnMount } from '@/hooks/useFocusOnMount';
+import { useStrayEscape } from '@/hooks/useStrayEscape';
 import { themed } from '@/hooks/useTheme';
 import { closePanel, useClassroom } from '@/stores/classroom';
 
@@ -18,6 +19,7 @@ export function PanelFrame({ panel: { title, icon, wide, Component }, style }) {
   const styles = useStyles();
   const heading = useFocusOnMount();
   const params = useClassroom((state) => state.panel?.params);
+  useStrayEscape(closePanel);
   return (
     <View
       role="region"

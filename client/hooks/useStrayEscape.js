@@ -1,0 +1,2 @@
+/** Phones have a back button or gesture instead. */
+export function useStrayEscape() {}
