@@ -3,6 +3,12 @@ import { useState } from 'react';
 import { Form, SubmitButton } from '@/components/Form';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { useHoldOnLeave } from '@/hooks/useLeaveGuard';
+
+function LeaveGuard({ onLeave }) {
+  useHoldOnLeave(true, onLeave);
+  return null;
+}
 
 /**
  * A Sheet holding one Form, which closes once `onSubmit` succeeds. It asks before dropping changes,
@@ -48,6 +54,7 @@ export function FormSheet({
           onClose={dirty && !quickToRetype ? () => setAskedAbout(values) : onClose}
         >
           {children}
+          {dirty && !quickToRetype && <LeaveGuard onLeave={() => setAskedAbout(values)} />}
         </Sheet>
       )}
     </Form>

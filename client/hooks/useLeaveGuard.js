@@ -12,11 +12,16 @@ const QUESTION = {
   danger: true,
 };
 
+/** Keeps a screen with `unsaved` work open, and calls `onLeave` when someone tries to leave it. */
+export function useHoldOnLeave(unsaved, onLeave) {
+  usePreventRemove(unsaved, onLeave);
+  useEffect(() => (unsaved ? warnBeforeUnload() : undefined), [unsaved]);
+}
+
 /** Asks before a screen with `unsaved` work is left. */
 export function useLeaveGuard(unsaved) {
   const navigation = useNavigation();
-  usePreventRemove(unsaved, async ({ data }) => {
+  useHoldOnLeave(unsaved, async ({ data }) => {
     if (await askToConfirm(QUESTION)) navigation.dispatch(data.action);
   });
-  useEffect(() => (unsaved ? warnBeforeUnload() : undefined), [unsaved]);
 }
