@@ -31,6 +31,7 @@ test('a sheet gives the focus back, and Back does not drop what was typed in it'
   await expect(sheet).toContainText('Close without saving?');
   await expect(sheet.getByLabel('Duration in minutes')).toHaveValue('45');
   await expect(page).toHaveURL(/sessions$/);
+  await expect(page).toHaveTitle('Sessions · Virtual Classroom');
 });
 
 test('a double click admits one person, and Back asks before leaving the class', async ({
