@@ -184,8 +184,12 @@ test('a drop and a reload miss nothing of the class', async ({ product, openAs }
   await expect(tileOf(page, 'Students', classmate)).toHaveAccessibleName(/hand raised/);
 
   const chat = await openClassPanel(page, 'Chat');
+  await line.cut();
+  await expect(banner).toBeVisible();
   await chat.getByRole('textbox').fill('<b>Which</b> book?');
   await page.keyboard.press('Enter');
+  await expect(chat).toContainText('Not sent');
+  line.mend();
   await expect.poll(async () => (await instructor.snapshot()).chat.messages).toHaveLength(3);
   await expectAccessible(page);
   await page.keyboard.press('Escape');

@@ -7,7 +7,7 @@ const UNSEEN_ROOM = { messages: [], hasOlder: false, readUpTo: null };
 const EMPTY = {
   /** By room: its `messages`, oldest first, and the id of the last one read. */
   rooms: {},
-  /** Own messages that the server has not confirmed: `{ clientId, body, failure }`. */
+  /** Own messages that the server has not confirmed: `{ clientId, roomId, body, failure }`. */
   outbox: [],
   /** Kept here so that closing the panel loses nothing. */
   draft: '',
@@ -51,9 +51,9 @@ export const takeFromOutbox = ({ clientId }) =>
     return outbox.length < state.outbox.length ? { outbox } : state;
   });
 
-export const markUnsent = ({ clientId }, failure) =>
+export const changeUnsent = ({ clientId, ...changes }) =>
   useChat.setState(({ outbox }) => ({
-    outbox: outbox.map((each) => (each.clientId === clientId ? { ...each, failure } : each)),
+    outbox: outbox.map((each) => (each.clientId === clientId ? { ...each, ...changes } : each)),
   }));
 
 export function addMessage(message) {

@@ -1,8 +1,15 @@
 import { ChatPanel } from '@/components/chat/ChatPanel';
+import { deliverAfterDrop } from '@/services/chat';
 import { chatSlice, useUnreadCount } from '@/stores/chat';
 
 export default {
-  slice: chatSlice,
+  slice: {
+    ...chatSlice,
+    load(snapshot) {
+      chatSlice.load(snapshot);
+      deliverAfterDrop();
+    },
+  },
   panels: [
     {
       key: 'chat',
