@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { DeviceEventEmitter, Dimensions, Modal, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 
@@ -125,11 +125,10 @@ test('a shared screen can be enlarged, and the next one starts at its usual size
   expect(tilesIn('Students')).toHaveLength(1);
 });
 
-test('End class asks first, once its menu has gone', async () => {
+test('End class asks first', async () => {
   const { server } = await renderClassroom(snapshotFor(TEACHER));
   await press('More');
   await press('End class');
-  if (Platform.OS === 'ios') await settle(screen.UNSAFE_getByType(Modal).props.onDismiss);
   const ends = () => server.received(`POST ${SESSIONS.end(SESSION.id)}`);
   expect(ends()).toEqual([]);
   await press('End class');

@@ -18,6 +18,7 @@ import pushes from '@/components/pushes/classFeature';
  * - `useBadge()`: a count for its button, and `badgeIcon` to say of what;
  * - `useOffered()`: whether its button shows;
  * - `primary`: its button stays on the bar on phones;
+ * - `tucked`: its button stays in the More menu on any screen;
  * - `wide`: it takes most of the screen, on the page colour, beside or below a small stage.
  */
 const CLASS_FEATURES = [people, chat, conference, breakouts, pushes, activities];

@@ -31,7 +31,7 @@ function mediaControl([key, control]) {
 
 /**
  * This person's controls, in order, each as
- * `{ key, title, label, icon, primary, on, disabled, badge, badgeIcon, press }`.
+ * `{ key, title, label, icon, primary, tucked, on, disabled, badge, badgeIcon, press }`.
  */
 export function useClassControls() {
   const standing = useClassroom(useShallow(standingIn));

@@ -34,6 +34,7 @@ export default {
       icon: 'help-buoy',
       capability: 'runClass',
       Component: HelpQueue,
+      tucked: true,
       useOffered: () => Boolean(useRound()),
     },
     {
@@ -42,6 +43,7 @@ export default {
       label: 'Notes',
       icon: 'reader',
       Component: NotesPanel,
+      tucked: true,
       useOffered: () => useBreakouts((state) => state.hasHadRooms),
     },
   ],

@@ -15,13 +15,14 @@ const THICKNESS = 64;
 const SLOT = { snug: 54, roomy: 76 };
 const END_BUTTON_ROOM = 180;
 
-/** Primary controls always stay on the bar. The others fill the `slots` that are left. */
+/** Primary controls stay on the bar and tucked ones in the menu. The rest fill the spare `slots`. */
 function splitControls(controls, slots, needsMenu) {
-  if (controls.length <= slots && !needsMenu) return [controls, []];
-  const optional = controls.filter((control) => !control.primary);
-  const spare = Math.max(0, slots - 1 - (controls.length - optional.length));
-  const inMenu = optional.slice(spare);
-  return [controls.filter((control) => !inMenu.includes(control)), inMenu];
+  const optional = controls.filter(({ primary, tucked }) => !primary && !tucked);
+  const spare = slots - controls.filter(({ primary }) => primary).length;
+  const hasMenu = needsMenu || optional.length > spare || controls.some(({ tucked }) => tucked);
+  const crowdedOut = optional.slice(Math.max(0, spare - Number(hasMenu)));
+  const isInMenu = (control) => control.tucked || crowdedOut.includes(control);
+  return [controls.filter((control) => !isInMenu(control)), controls.filter(isInMenu)];
 }
 
 /** Along the bottom of the screen, or as a `rail` down the side of a phone held sideways. */
@@ -34,7 +35,8 @@ export function ControlBar({ rail }) {
   const [menuOpen, setMenuOpen] = useState(false);
 
   const length = (rail ? height : width) - SPACE.small;
-  const roomy = !rail && length >= controls.length * SLOT.roomy + 2 * END_BUTTON_ROOM;
+  const slotsWanted = controls.filter(({ tucked }) => !tucked).length + 1;
+  const roomy = !rail && length >= slotsWanted * SLOT.roomy + 2 * END_BUTTON_ROOM;
   const endInMenu = mayEnd && !roomy;
   const [onBar, inMenu] = splitControls(controls, Math.floor(length / SLOT.snug), endInMenu);
   const more = {
@@ -45,6 +47,7 @@ export function ControlBar({ rail }) {
     press: () => setMenuOpen(true),
   };
   const shown = inMenu.length > 0 || endInMenu ? [...onBar, more] : onBar;
+  const roomyWidth = shown.length * SLOT.roomy + SPACE.gutter;
   const [side, inset] = rail ? ['paddingRight', insets.right] : ['paddingBottom', insets.bottom];
 
   return (
@@ -55,7 +58,7 @@ export function ControlBar({ rail }) {
         style={[
           rail ? styles.rail : styles.bar,
           { [side]: inset, [rail ? 'width' : 'height']: THICKNESS + inset },
-          roomy && { maxWidth: shown.length * SLOT.roomy + SPACE.gutter },
+          roomy && { maxWidth: roomyWidth },
         ]}
       >
         {shown.map((control) => (
@@ -76,7 +79,10 @@ export function ControlBar({ rail }) {
         <MoreMenu
           controls={inMenu}
           mayEnd={endInMenu}
-          clearance={{ [side]: THICKNESS + inset + SPACE.small }}
+          clearance={{
+            ...(roomy && { paddingRight: (width - roomyWidth) / 2 }),
+            [side]: THICKNESS + inset + SPACE.small,
+          }}
           onClose={() => setMenuOpen(false)}
         />
       )}

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Card';
 import { ControlRow } from '@/components/classroom/ControlButton';
@@ -19,15 +18,9 @@ export function MoreMenu({ controls, mayEnd, clearance, onClose }) {
       control.press();
     },
   });
-  // iOS cannot show the question about ending the class until this menu has gone.
-  const [givingWay, setGivingWay] = useState(false);
-  const ending = closing(END_CLASS);
-  const pressEnd = Platform.OS === 'ios' ? () => setGivingWay(true) : ending.press;
   return (
     <Modal
       transparent
-      visible={!givingWay}
-      onDismiss={givingWay ? ending.press : undefined}
       aria-label="More"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
@@ -43,7 +36,7 @@ export function MoreMenu({ controls, mayEnd, clearance, onClose }) {
                 <Divider />
               </View>
             )}
-            {mayEnd && <ControlRow color="danger" control={{ ...ending, press: pressEnd }} />}
+            {mayEnd && <ControlRow color="danger" control={closing(END_CLASS)} />}
           </ScrollView>
         </View>
         <Pressable

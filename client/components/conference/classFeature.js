@@ -20,6 +20,7 @@ export default {
       icon: 'options',
       capability: 'watch',
       Component: DevicesPanel,
+      tucked: true,
       useOffered: () => useClassroom((state) => state.session?.meetingKind === 'managed'),
     },
   ],
