@@ -1,5 +1,6 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { List } from '@/components/List';
 import { SPACE, WIDTHS } from '@/constants/theme';
 import { useSize } from '@/hooks/useSize';
 
@@ -10,16 +11,15 @@ function columnsFor(width, minCardWidth) {
   return 1 + steps.filter((step) => width >= step).length;
 }
 
-/** A FlatList of `renderCard(item)`, in one, two or three columns by its own width. */
+/** A List of `renderCard(item)`, in one, two or three columns by its own width. */
 export function CardGrid({ renderCard, minCardWidth, ...listProps }) {
   const [{ width }, onLayout] = useSize();
   const columns = columnsFor(width, minCardWidth);
   return (
     <View style={styles.frame} onLayout={onLayout}>
-      <FlatList
+      <List
         key={columns}
         numColumns={columns}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponentStyle={styles.cell}
         ListFooterComponentStyle={styles.cell}

@@ -1,4 +1,4 @@
-import { Announcement } from '@/components/breakouts/Announcement';
+import { Announcement } from '@/components/Announcement';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';

@@ -12,7 +12,7 @@ import {
   resolveHelp,
   withdrawHelp,
 } from '@/services/breakouts';
-import { useRoom, useRound } from '@/stores/breakouts';
+import { useOpenRooms, useRoom, useRound } from '@/stores/breakouts';
 import { useCanInClass, useClassroom } from '@/stores/classroom';
 
 const useOwnRoom = () => useRoom(useClassroom((state) => state.me?.roomId));
@@ -67,12 +67,13 @@ function StaffBanner({ round }) {
   const ownRoom = useOwnRoom();
   const watchedRoom = useRoom(useClassroom((state) => state.me?.lookingInRoomId));
   const narrow = useIsNarrow();
+  const roomCount = useOpenRooms().length;
   const action = staffAction(round, ownRoom, watchedRoom);
   const whereabouts = watchedRoom
     ? { icon: 'eye', place: `${watchedRoom.name}: looking in` }
     : { place: ownRoom?.name ?? 'Main room' };
   return (
-    <RoundBar round={round} {...whereabouts}>
+    <RoundBar round={round} detail={`${roomCount} rooms open`} {...whereabouts}>
       <HelpAlert brief={narrow && Boolean(action)} />
       {action && <Button compact kind="quiet" {...action} />}
     </RoundBar>

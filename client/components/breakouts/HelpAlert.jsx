@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { Announcement } from '@/components/breakouts/Announcement';
+import { Announcement } from '@/components/Announcement';
 import { TimeSince } from '@/components/breakouts/clocks';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';

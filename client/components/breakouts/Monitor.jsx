@@ -11,9 +11,13 @@ import { UnassignedCard } from '@/components/breakouts/UnassignedCard';
 import { Button } from '@/components/Button';
 import { CardGrid } from '@/components/CardGrid';
 import { Stack } from '@/components/Stack';
-import { ROOMY_HEIGHT, SPACE } from '@/constants/theme';
+import { ROOMY_HEIGHT, SPACE, WIDTHS } from '@/constants/theme';
 import { useMonitorView } from '@/hooks/useMonitorView';
+import { useOpenRooms } from '@/stores/breakouts';
 import { countOf } from '@/utils/wording';
+
+// A large screen shows this many large cards without scrolling.
+const FEW_ROOMS = 6;
 
 const WHEN_EMPTY = {
   attention: {
@@ -29,8 +33,11 @@ export function Monitor({ round }) {
   const [inspected, setInspected] = useState(null);
   const { kind, concerns, settledCount, unassignedLeads } = view;
 
+  const { width, height } = useWindowDimensions();
+  const large =
+    useOpenRooms().length <= FEW_ROOMS && width >= WIDTHS.twoColumns && height >= ROOMY_HEIGHT;
   // Where there is no height to spare, the tools scroll away.
-  const toolsScroll = useWindowDimensions().height < ROOMY_HEIGHT && kind !== 'search';
+  const toolsScroll = height < ROOMY_HEIGHT && kind !== 'search';
   const tools = <MonitorTools round={round} view={view} />;
   const unassigned = <UnassignedCard keptWhenEmpty={unassignedLeads} onInspect={setInspected} />;
 
@@ -41,12 +48,17 @@ export function Monitor({ round }) {
         key={kind}
         data={kind === 'overview' ? [] : view.roomIds}
         keyExtractor={(roomId) => roomId}
-        minCardWidth={280}
+        minCardWidth={large ? 380 : 280}
         contentContainerStyle={styles.cards}
         initialNumToRender={4}
         windowSize={5}
         renderCard={(roomId) => (
-          <RoomCard roomId={roomId} concern={concerns.get(roomId)} onInspect={setInspected} />
+          <RoomCard
+            large={large}
+            roomId={roomId}
+            concern={concerns.get(roomId)}
+            onInspect={setInspected}
+          />
         )}
         ListHeaderComponent={
           (toolsScroll || unassignedLeads) && (

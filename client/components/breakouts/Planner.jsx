@@ -84,8 +84,6 @@ function Plan({ options }) {
         contentContainerStyle={styles.cards}
         initialNumToRender={4}
         windowSize={5}
-        // Android would close a card's Rename sheet when the keyboard pushes that card out of view.
-        removeClippedSubviews={false}
         renderCard={(room) => <PlannedRoom room={room} planner={planner} />}
         ListHeaderComponent={
           <Stack gap="large">

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { CardLine } from '@/components/breakouts/CardLine';
 import { flagOf } from '@/components/breakouts/flags';
 import { RoomPeople } from '@/components/breakouts/RoomPeople';
 import { RoomProgress } from '@/components/breakouts/RoomProgress';
 import { headcountOf } from '@/components/breakouts/wording';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardLine } from '@/components/CardLine';
 import { Icon } from '@/components/Icon';
 import { RoomReceipt } from '@/components/pushes/RoomReceipt';
 import { Row, Stack } from '@/components/Stack';
@@ -50,7 +50,7 @@ function Visiting({ room: { id, name } }) {
  * One room, live. It reads its own state, so that other rooms' news does not redraw it, and each
  * line keeps its space when empty, so that its own news does not move the cards below.
  */
-export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
+export const RoomCard = memo(function RoomCard({ roomId, concern, large, onInspect }) {
   const styles = useStyles();
   const room = useRoom(roomId);
   const selected = useIsRoomSelected(roomId);
@@ -59,7 +59,12 @@ export const RoomCard = memo(function RoomCard({ roomId, concern, onInspect }) {
     <Card
       role="group"
       aria-label={name}
-      style={[styles.card, help && !help.takenBy && styles.calling, selected && styles.selected]}
+      style={[
+        styles.card,
+        large && styles.large,
+        help && !help.takenBy && styles.calling,
+        selected && styles.selected,
+      ]}
     >
       <Row style={styles.heading}>
         <Touchable
@@ -104,6 +109,12 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: SPACE.small,
     borderWidth: 2,
     borderColor: colors.card,
+  },
+  large: {
+    gap: SPACE.tight,
+    margin: -2,
+    paddingVertical: SPACE.small,
+    paddingHorizontal: SPACE.large,
   },
   calling: { borderColor: colors.danger },
   selected: { borderColor: colors.berry },

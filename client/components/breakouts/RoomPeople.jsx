@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { CardLine } from '@/components/breakouts/CardLine';
 import { TimeSince } from '@/components/breakouts/clocks';
 import { FLAGS } from '@/components/breakouts/flags';
 import { RoomTalk } from '@/components/breakouts/RoomTalk';
 import { headcountOf, namesOf } from '@/components/breakouts/wording';
+import { CardLine } from '@/components/CardLine';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { CardLine } from '@/components/breakouts/CardLine';
 import { TalkBar } from '@/components/breakouts/TalkBar';
 import { namesOf } from '@/components/breakouts/wording';
+import { CardLine } from '@/components/CardLine';
 import { Row, Stack } from '@/components/Stack';
 import { useIsTalkMeasured } from '@/hooks/useAttention';
 import { useServerNow } from '@/hooks/useServerNow';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Announcement } from '@/components/breakouts/Announcement';
+import { Announcement } from '@/components/Announcement';
 import { ClosingAnnouncement, Countdown, TimeUntil } from '@/components/breakouts/clocks';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';

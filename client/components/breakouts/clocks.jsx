@@ -1,4 +1,4 @@
-import { Announcement } from '@/components/breakouts/Announcement';
+import { Announcement } from '@/components/Announcement';
 import { useServerNow } from '@/hooks/useServerNow';
 import { clockText } from '@/utils/wording';
 import { CLOSING_COUNTDOWN_MS } from '#rules/breakouts.js';

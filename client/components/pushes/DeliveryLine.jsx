@@ -1,4 +1,4 @@
-import { CardLine } from '@/components/breakouts/CardLine';
+import { CardLine } from '@/components/CardLine';
 import { Text } from '@/components/Text';
 import { deliveredText, missingText } from '#rules/pushes.js';
 

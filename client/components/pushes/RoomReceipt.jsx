@@ -1,4 +1,4 @@
-import { CardLine } from '@/components/breakouts/CardLine';
+import { CardLine } from '@/components/CardLine';
 import { DeliveryLine } from '@/components/pushes/DeliveryLine';
 import { useLatestPushTo } from '@/stores/pushes';
 

@@ -46,7 +46,6 @@ export function MemberList({ course, members, invitations }) {
         keyExtractor={(entry) => entry.userId ?? entry.id}
         renderCard={renderCard}
         windowSize={7}
-        removeClippedSubviews={false}
         ListHeaderComponent={
           <RosterHeader
             course={course}
