@@ -38,8 +38,10 @@ export default {
   start(services) {
     services.classrooms = createMirrors(services);
     services.classrooms.onChange(createBroadcaster(services));
-    services.io.on('connection', (socket) => watchSocket(socket, services));
+    const leaving = new Set();
+    services.io.on('connection', (socket) => watchSocket(socket, services, leaving));
     relayChat(services);
-    return repeat(HEARTBEAT_MS, services.log, () => heartbeat(services));
+    const stopBeating = repeat(HEARTBEAT_MS, services.log, () => heartbeat(services));
+    return () => Promise.all([stopBeating(), ...leaving]);
   },
 };

@@ -85,7 +85,8 @@ async function cutOff(socket, { db }, at) {
   if (stay) await giveUpConnection(db, stay.connectionId, at);
 }
 
-export function watchSocket(socket, services) {
+/** `leaving` holds the leaves that are being stored. */
+export function watchSocket(socket, services, leaving) {
   const { clock, log } = services;
   socket.conn.on('heartbeat', () => {
     if (socket.data.stay) socket.data.stay.heardAt = clock.now();
@@ -93,9 +94,11 @@ export function watchSocket(socket, services) {
   socket.on('disconnect', (reason) => {
     const at = (reason === 'ping timeout' && socket.data.stay?.heardAt) || clock.now();
     const end = reason === 'server shutting down' ? cutOff : drop;
-    socket.data
+    const stored = socket.data
       .inTurn(() => end(socket, services, at))
-      .catch((error) => log.warn(`A leave is left to the sweep: ${error.message}`));
+      .catch((error) => log.warn(`A leave is left to the sweep: ${error.message}`))
+      .finally(() => leaving.delete(stored));
+    leaving.add(stored);
   });
 }
 
