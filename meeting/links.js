@@ -98,6 +98,9 @@ export class SendingLink extends Link {
   }
 }
 
+// A browser would start the encryption handshake before Janus listens, and wait to send it again.
+const janusLeads = (offer) => offer.replaceAll('a=setup:actpass', 'a=setup:active');
+
 export class ReceivingLink extends Link {
   /** `onTracks` gets all that the link now carries, by stream key. */
   constructor(call, id, onTracks) {
@@ -109,7 +112,7 @@ export class ReceivingLink extends Link {
     const { connection } = this;
     this.run(async () => {
       if (sdp) {
-        await connection.setRemoteDescription({ type: 'offer', sdp });
+        await connection.setRemoteDescription({ type: 'offer', sdp: janusLeads(sdp) });
         await connection.setLocalDescription();
       }
       const trackAt = (mid) =>
