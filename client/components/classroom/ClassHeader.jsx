@@ -12,14 +12,16 @@ import { shareClassLink } from '@/services/classLink';
 import { useRoom, useRound } from '@/stores/breakouts';
 import { openPanel, useCanInClass, useClassroom } from '@/stores/classroom';
 import { clockText, countOf } from '@/utils/wording';
+import { viewedRoomId } from '#rules/classroom.js';
 import { SECOND } from '#rules/limits.js';
 
 function Whereabouts({ wentLiveAt }) {
   const now = useServerNow();
-  const room = useRoom(useClassroom(({ me }) => me?.roomId));
+  const viewedId = useClassroom(({ me }) => me && viewedRoomId(me));
+  const room = useRoom(viewedId);
   const place = useRound() && (room?.name ?? 'Main room');
   const headCount = useClassroom(
-    ({ people, me }) => Object.values(people).filter(({ roomId }) => roomId === me?.roomId).length,
+    ({ people }) => Object.values(people).filter(({ roomId = null }) => roomId === viewedId).length,
   );
   const running = clockText((now - new Date(wentLiveAt)) / SECOND);
   return (
