@@ -7,14 +7,18 @@ const PREVIEW = { overflow: 'hidden', borderRadius: RADIUS.card };
 const SHORT_SCREEN = 500;
 const ROOM_FOR_KEYBOARD = 700;
 const HEADER_AND_BAR = 124;
+// Looking in on a room needs this much above the monitor.
+const BANNER_AND_TILES = 164;
 
 /** The panel keeps its height while banners come and go: the stage gives way to them first. */
 function panelBelow({ width, height }, { panel, squeezed }) {
   const stageShare = width >= 600 ? 0.34 : panel.wide ? 0.23 : 0.27;
+  const shared = height - HEADER_AND_BAR;
+  const above = Math.max(shared * stageShare, panel.wide && !squeezed ? BANNER_AND_TILES : 0);
   return {
     stage: { flex: 1, minHeight: panel.wide || squeezed ? 0 : 120 },
     panel: {
-      height: Math.round((height - HEADER_AND_BAR) * (1 - stageShare)),
+      height: Math.round(shared - above),
       flexShrink: 1,
       marginHorizontal: SPACE.tight,
       marginBottom: SPACE.tight,
