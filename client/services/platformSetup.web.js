@@ -44,16 +44,18 @@ document.addEventListener('keydown', (event) => {
   control.click();
 });
 
-let firstClicked = null;
+let first = {};
 
 /**
  * The first half of a double click can bring another control under the pointer: a dialog's confirm
- * button, or Admit for the next person in the lobby. The second half was not meant for that.
+ * button, Admit for the next person in the lobby, or Withdraw in place of Ask for help. The second
+ * half was not meant for that.
  */
 function dropStrayClick(event) {
   const control = event.target.closest('[tabindex], button, a');
-  if (event.detail === 1) firstClicked = control;
-  if (event.detail !== 2 || control === firstClicked) return;
+  const words = control?.textContent;
+  if (event.detail === 1) first = { control, words };
+  if (event.detail !== 2 || (control === first.control && words === first.words)) return;
   event.preventDefault();
   event.stopPropagation();
 }
